@@ -44,7 +44,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["**/*.{ts,tsx,mts}"],
+    files: ["**/*.{ts,tsx}"],
     ignores: ["**/__tests__/**", "e2e/**"],
     rules: {
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],

@@ -1,10 +1,9 @@
 import "@expo/metro-runtime";
 
-import { registerRootComponent } from "expo";
-import type { ReactElement } from "react";
-
 import { App } from "@/App";
 import type { Services } from "@/services/Services";
+import { registerRootComponent } from "expo";
+import type { ReactElement } from "react";
 
 import { sampleHistory, steadyHistory } from "./athlete/history";
 import { Controls } from "./frame/Controls";

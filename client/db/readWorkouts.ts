@@ -41,8 +41,12 @@ export function latestWorkouts(db: Sql, limit: number): Promise<Workout[]> {
   return workoutsWhere(db, undefined, limit);
 }
 
-export function workoutsIn(db: Sql, { start, end }: Period): Promise<Workout[]> {
-  return workoutsWhere(db, and(gte(workouts.start, start), lt(workouts.start, end)));
+function startsIn({ start, end }: Period): SQL | undefined {
+  return and(gte(workouts.start, start), lt(workouts.start, end));
+}
+
+export function workoutsIn(db: Sql, period: Period): Promise<Workout[]> {
+  return workoutsWhere(db, startsIn(period));
 }
 
 export function workoutsById(db: Sql, ids: string[]): Promise<Workout[]> {
@@ -58,8 +62,8 @@ export async function idsWhere(db: Sql, condition: SQL | undefined): Promise<str
   return rows.map((row) => row.id);
 }
 
-export function idsSince(db: Sql, time: number): Promise<string[]> {
-  return idsWhere(db, gte(workouts.start, time));
+export function idsIn(db: Sql, period: Period): Promise<string[]> {
+  return idsWhere(db, startsIn(period));
 }
 
 export function idsAwaitingConsent(db: Sql): Promise<string[]> {

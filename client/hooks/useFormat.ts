@@ -3,7 +3,6 @@ import { t } from "i18next";
 
 import { useNow } from "@/context/contexts";
 import type { Summary } from "@/lib/analysis/analyse";
-import type { FigureTile } from "@/lib/share/design";
 import {
   formatClock,
   formatDistance,
@@ -12,6 +11,7 @@ import {
   SHORT_UNIT,
   type Units,
 } from "@/lib/numbers/units";
+import type { FigureTile } from "@/lib/share/design";
 import type { Period } from "@/lib/weeks/calendar";
 import { dayLabel, startLabel, weekLabel } from "@/lib/weeks/dateLabels";
 

@@ -1,6 +1,5 @@
-import { range } from "es-toolkit/math";
-
 import { EARTH_RADIUS_M } from "@/lib/analysis/steps";
+import { range } from "es-toolkit/math";
 
 const { cos, sin, PI } = Math;
 

@@ -1,17 +1,16 @@
+import type { Recording } from "@/lib/recording/recording";
+import { toDay } from "@/lib/search/filter";
 import { randomLcg } from "d3-random";
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { memoize } from "es-toolkit/function";
 import { range } from "es-toolkit/math";
 
-import type { Recording } from "@/lib/recording/recording";
-import { toDay } from "@/lib/search/filter";
-
-import type { Seed } from "../standIns/StandInHealth";
 import { CITIES } from "./city";
 import { laps, streetLoop, type Random } from "./courses";
 import { OUTINGS } from "./outings";
 import { simulate } from "./simulate";
+import type { Seed } from "../standIns/StandInHealth";
 
 type Kind = keyof typeof OUTINGS;
 

@@ -1,6 +1,5 @@
-import { randomNormal } from "d3-random";
-
 import type { Fix, Pause, Reading, Recording, WorkoutType } from "@/lib/recording/recording";
+import { randomNormal } from "d3-random";
 
 import { altitudeAt, onGlobe, type City, type Spot } from "./city";
 import { lengthOf, type Random } from "./courses";

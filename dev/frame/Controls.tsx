@@ -1,12 +1,11 @@
+import type { Recording } from "@/lib/recording/recording";
 import { useState, type ReactElement } from "react";
 
-import type { Recording } from "@/lib/recording/recording";
-
+import { readRecordingFile } from "./recordingFile";
 import { runEndingAt } from "../athlete/history";
 import type { StandInHealth } from "../standIns/StandInHealth";
 import type { StandInMap } from "../standIns/StandInMap";
 import type { StandInPhotos } from "../standIns/StandInPhotos";
-import { readRecordingFile } from "./recordingFile";
 
 interface ControlsProps {
   health: StandInHealth;

@@ -1,6 +1,5 @@
-import * as z from "zod/mini";
-
 import { WORKOUT_TYPES } from "@/lib/recording/recording";
+import * as z from "zod/mini";
 
 const number = z.number();
 

@@ -1,6 +1,5 @@
-import type { Locator, Page } from "@playwright/test";
-
 import type { Recording } from "@/lib/recording/recording";
+import type { Locator, Page } from "@playwright/test";
 
 import type { StandInHealth } from "../standIns/StandInHealth";
 import type { StandInMap } from "../standIns/StandInMap";

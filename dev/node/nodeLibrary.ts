@@ -1,9 +1,8 @@
-import Sqlite from "better-sqlite3";
-
 import type { Connection } from "@/db/database";
 import type { HealthSource } from "@/services/health/HealthSource";
 import { openLibrary, type Library } from "@/services/library/library";
 import { Preferences, type KeyValueStorage } from "@/services/library/preferences";
+import Sqlite from "better-sqlite3";
 
 export function connectionTo(database: Sqlite.Database): Connection {
   return {

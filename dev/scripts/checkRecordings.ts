@@ -1,12 +1,12 @@
 // Puts a folder of recordings through the real importer, and sets the figures beside the recorder's.
-import { median, sum } from "es-toolkit/math";
-import { readdirSync, readFileSync } from "node:fs";
-import path from "node:path";
 
 import { samplesOf, workoutsById } from "@/db/readWorkouts";
 import { traceOf } from "@/lib/analysis/trace";
 import { formatClock, formatDistance, formatPace } from "@/lib/numbers/units";
 import { MAX_BPM } from "@/lib/recording/clean";
+import { median, sum } from "es-toolkit/math";
+import { readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
 
 import { readRecordingFile, type RecordingFile } from "../frame/recordingFile";
 import { nodeLibrary } from "../node/nodeLibrary";

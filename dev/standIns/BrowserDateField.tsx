@@ -1,11 +1,10 @@
-import type { ReactElement } from "react";
-import { View } from "react-native";
-
 import { useFieldStyles } from "@/components/basics/TextField";
 import { FONTS } from "@/constants/fonts";
 import { SPACE, TOUCH_TARGET } from "@/constants/theme";
 import { usePalette } from "@/context/contexts";
 import type { DateFieldProps } from "@/services/Services";
+import type { ReactElement } from "react";
+import { View } from "react-native";
 
 export function BrowserDateField({ label, day, onChange }: DateFieldProps): ReactElement {
   const palette = usePalette();

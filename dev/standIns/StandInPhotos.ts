@@ -1,9 +1,8 @@
+import type { Size } from "@/lib/map/camera";
+import type { PhotoService } from "@/services/photos/PhotoService";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { domToPng } from "modern-screenshot";
 import type { View } from "react-native";
-
-import type { Size } from "@/lib/map/camera";
-import type { PhotoService } from "@/services/photos/PhotoService";
 
 /** The browser's Cache Storage plays the app's folder of copied photos. */
 const COPIES = "beatpath-photos";

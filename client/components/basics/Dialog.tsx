@@ -16,7 +16,7 @@ interface DialogProps extends PropsWithChildren {
   confirm: Action;
   destructive?: boolean;
   /** The change that confirming starts. */
-  change: { isPending: boolean; isError: boolean };
+  change?: { isPending: boolean; isError: boolean };
   onCancel: () => void;
 }
 
@@ -40,7 +40,7 @@ export function Dialog(props: DialogProps): ReactElement {
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
               {children}
             </ScrollView>
-            {change.isError && (
+            {change?.isError && (
               <AppText variant="note" tone="danger" role="alert">
                 {t("common.tryAgain")}
               </AppText>
@@ -49,13 +49,13 @@ export function Dialog(props: DialogProps): ReactElement {
               <Button
                 fill
                 label={t("common.cancel")}
-                disabled={change.isPending}
+                disabled={change?.isPending}
                 onPress={onCancel}
               />
               <Button
                 fill
                 kind={destructive ? "danger" : "main"}
-                disabled={change.isPending}
+                disabled={change?.isPending}
                 {...confirm}
               />
             </Row>

@@ -7,7 +7,7 @@ import { usePalette } from "@/context/contexts";
 import { panned, toScreen, toWorld, zoomed, type Viewport } from "@/lib/map/camera";
 import { drawSheet, sheetCameraFor } from "@/lib/map/sheet";
 import type { MapViewProps, RouteDrawing } from "@/services/map/MapView";
-import { markerSpot, ROUTE_LOOK, routeEndSpots, type Spot } from "@/services/map/routeLook";
+import { ROUTE_LOOK, spotsOn } from "@/services/map/routeLook";
 
 function RouteLines({
   route,
@@ -73,10 +73,7 @@ export function GreyMap({
 }: MapViewProps): ReactElement {
   const palette = usePalette();
   const viewport = { camera, size };
-  const spots: Spot[] = [
-    ...(route ? routeEndSpots(route.shape, palette) : []),
-    ...(marker ? [markerSpot(marker, palette)] : []),
-  ];
+  const spots = spotsOn({ route, marker }, palette);
 
   const pan = Gesture.Pan()
     .runOnJS(true)

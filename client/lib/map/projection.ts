@@ -20,7 +20,7 @@ export interface Box {
   bottom: number;
 }
 
-const LAST_LATITUDE = 85.0511;
+export const LAST_LATITUDE = 85.0511;
 
 export function worldX(lon: number): number {
   return (lon + 180) / 360;

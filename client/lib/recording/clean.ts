@@ -7,7 +7,13 @@ export const MAX_BPM = 250;
 // Hermes looks `Math` up on the global object at every use.
 const { round, min, max } = Math;
 
-export function clean({ start, end, route, heartRate, pauses }: Recording): Samples {
+export function clean({
+  start,
+  end,
+  route,
+  heartRate,
+  pauses,
+}: Pick<Recording, "start" | "end" | keyof Samples>): Samples {
   const elapsed = round(end - start);
   return {
     route: cleanRoute(route, start, elapsed),

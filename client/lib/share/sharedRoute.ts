@@ -1,5 +1,5 @@
-import { GAP } from "@/lib/map/shading";
 import { boxAround, metresPerWorldUnit, type Box } from "@/lib/map/projection";
+import { GAP } from "@/lib/map/shading";
 import { pointOf, type Shape } from "@/lib/map/shape";
 import { stretchesOf, type Stretch } from "@/lib/map/stretches";
 

@@ -4,9 +4,9 @@ import pTimeout, { TimeoutError } from "p-timeout";
 import { createStore } from "zustand/vanilla";
 
 import type { Database } from "@/db/database";
-import { idsAwaitingConsent, idsSince } from "@/db/readWorkouts";
+import { idsAwaitingConsent, idsIn } from "@/db/readWorkouts";
 import { skippedWorkouts } from "@/db/skipped";
-import { aWeekBefore } from "@/lib/weeks/calendar";
+import { aWeekBefore, since } from "@/lib/weeks/calendar";
 import {
   canRead,
   HealthStoreError,
@@ -148,7 +148,7 @@ export class Importer {
     }
 
     // Routes and heart rate can reach the store days after their workout, unseen by the anchor.
-    const recent = await this.db.read((sql) => idsSince(sql, aWeekBefore(Date.now())));
+    const recent = await this.db.read((sql) => idsIn(sql, since(aWeekBefore(Date.now()))));
     const unreadable = (await this.db.read(skippedWorkouts))
       .filter(({ reason }) => reason === "unreadable")
       .map(({ id }) => id);

@@ -3,14 +3,15 @@ import { isEqual } from "es-toolkit/predicate";
 
 import type { Database } from "@/db/database";
 import { settleDuplicates } from "@/db/duplicates";
-import { idsSince, samplesOf, workoutsById } from "@/db/readWorkouts";
+import { idsIn, samplesOf, workoutsById } from "@/db/readWorkouts";
 import { markSkipped, skippedWorkouts, unmarkSkipped, type Skipped } from "@/db/skipped";
 import { putWorkouts, removeWorkouts } from "@/db/writeWorkouts";
 import { analyse, type Analysis } from "@/lib/analysis/analyse";
 import type { Workout } from "@/lib/analysis/workout";
 import { keepFiner } from "@/lib/recording/keepFiner";
 import { refusalOf, type Recording } from "@/lib/recording/recording";
-import type { Batch, ImportPage, WorkoutRef } from "@/services/health/HealthSource";
+import { contains } from "@/lib/weeks/calendar";
+import type { Batch, ImportPage, Inventory } from "@/services/health/HealthSource";
 
 import { breather } from "./breather";
 
@@ -37,32 +38,22 @@ async function reanalyse(db: Database, fresh: Recording, stored: Workout): Promi
   return samples === "damaged" ? analysis : analyse(keepFiner(recording, samples, stored.start));
 }
 
-/**
- * Limited access hides older workouts and lost access hides all, so a workout has vanished only if
- * the store still shows an earlier one.
- */
 async function vanishedIds(
   db: Database,
-  inventory: WorkoutRef[],
+  { period, ids }: Inventory,
   skipped: Skipped[],
 ): Promise<string[]> {
-  const since = inventory.reduce(
-    (oldest, { start }) => Math.min(oldest, start ?? oldest),
-    Infinity,
-  );
-  if (since === Infinity) return [];
-  const stored = await db.read((sql) => idsSince(sql, since));
-  const unread = skipped.filter(({ start }) => (start ?? since) >= since).map(({ id }) => id);
-  return difference(
-    [...stored, ...unread],
-    inventory.map(({ id }) => id),
-  );
+  // An empty answer may mean that access was taken away.
+  if (ids.length === 0) return [];
+  const stored = await db.read((sql) => idsIn(sql, period));
+  const unread = skipped.filter(({ start }) => contains(period, start ?? NaN)).map(({ id }) => id);
+  return difference([...stored, ...unread], ids);
 }
 
 /** Stores what the health store delivered, in one transaction. Doing so twice changes nothing. */
 export async function storeDelivery(
   db: Database,
-  { workouts, unreadable, deletedIds = [], inventory = [] }: Delivery,
+  { workouts, unreadable, deletedIds = [], inventory }: Delivery,
   writing: Writing,
 ): Promise<void> {
   const ids = workouts.map(({ id }) => id);
@@ -90,7 +81,8 @@ export async function storeDelivery(
     await breathe();
   }
 
-  const goneIds = [...deletedIds, ...(await vanishedIds(db, inventory, skippedBefore))];
+  const vanished = inventory ? await vanishedIds(db, inventory, skippedBefore) : [];
+  const goneIds = [...deletedIds, ...vanished];
   if (analyses.length + skipped.length + goneIds.length === 0) return;
 
   await db.write(async (sql) => {

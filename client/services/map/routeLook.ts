@@ -1,6 +1,6 @@
 import type { Palette } from "@/constants/palettes";
 import type { Point } from "@/lib/map/projection";
-import { pointOf, type Shape } from "@/lib/map/shape";
+import { pointOf } from "@/lib/map/shape";
 
 import type { MapViewProps } from "./MapView";
 
@@ -22,18 +22,25 @@ export interface Spot {
   rimWidth: number;
 }
 
-/** The start is a ring and the finish a dot, so that on a loop one sits inside the other. */
-export function routeEndSpots(shape: Shape, { ink, routeCasing }: Palette): Spot[] {
-  const finish = pointOf(shape, shape.x.length - 1);
-  return [
-    { name: "start", at: pointOf(shape, 0), radius: 6, fill: routeCasing, rim: ink, rimWidth: 2.5 },
+/** Bottom to top. The start is a ring and the finish a dot, so on a loop one sits in the other. */
+export function spotsOn(
+  { route, marker }: Pick<MapViewProps, "route" | "marker">,
+  { ink, routeCasing }: Palette,
+): Spot[] {
+  if (!route) return [];
+  const [start, finish] = [0, route.shape.x.length - 1].map((i) => pointOf(route.shape, i));
+  const spots = [
+    { name: "start", at: start, radius: 6, fill: routeCasing, rim: ink, rimWidth: 2.5 },
     { name: "finish", at: finish, radius: 4.5, fill: ink, rim: routeCasing, rimWidth: 1.5 },
   ];
-}
-
-export function markerSpot(
-  { at, colour }: NonNullable<MapViewProps["marker"]>,
-  { ink }: Palette,
-): Spot {
-  return { name: "marker", at, radius: 7.5, fill: colour, rim: ink, rimWidth: 3 };
+  if (marker)
+    spots.push({
+      name: "marker",
+      at: marker.at,
+      radius: 7.5,
+      fill: marker.colour,
+      rim: ink,
+      rimWidth: 3,
+    });
+  return spots;
 }
