@@ -65,7 +65,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     map: "#E9EAEB",
     routeCasing: "#FFFFFF",
     poster: { dark: "#2F3946", light: "#F1F0EA" },
-    zones: ["#7C838D", "#2F6FE8", "#06745A", "#A07E00", "#B83C00", "#850F4C"],
+    zones: ["#7C838D", "#2F6FE8", "#06745A", "#A07E00", "#AD3400", "#760A46"],
     paceRamp: ["#8F6FEA", "#7753D8", "#603ABE", "#4A279B", "#351872", "#1F0B47"],
     heartRateRamp: ["#C553CC", "#AC38B4", "#902599", "#72177B", "#540D5C", "#35063B"],
   },

@@ -3,14 +3,17 @@ import { memo, type ReactElement } from "react";
 
 import { usePalette } from "@/context/contexts";
 import { MAX_ZOOM } from "@/lib/map/camera";
-import { GAP } from "@/lib/map/shading";
 import { DOTS_FROM_ZOOM } from "@/lib/map/sheet";
 import type { MapViewProps, RouteDrawing } from "@/services/map/MapView";
-import { routeFeatures, routeStyles, SPOT_STYLE, spotFeatures } from "@/services/map/routeLayers";
+import {
+  IS_GAP,
+  routeFeatures,
+  routeStyles,
+  SPOT_STYLE,
+  spotFeatures,
+  WAS_RUN,
+} from "@/services/map/routeLayers";
 import { spotsOn } from "@/services/map/routeLook";
-
-const IS_GAP = ["==", ["get", "shade"], GAP] as const;
-const WAS_RUN = ["!=", ["get", "shade"], GAP] as const;
 
 /** A source serialises its shape at every render, so this one must not render with the marker. */
 const RouteSource = memo(function RouteSource({ route }: { route: RouteDrawing }): ReactElement {

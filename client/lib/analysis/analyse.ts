@@ -45,8 +45,9 @@ export interface Analysis {
 /** Under this distance an average pace says nothing. */
 const SHORTEST_PACED_M = 10;
 
+/** The store's own seconds or metres, unless it has none or they are absurd. */
 function stated(value: number | null): number | null {
-  return value !== null && value > 0 && Number.isFinite(value) ? value : null;
+  return value !== null && value >= 0.5 && value < 1e8 ? value : null;
 }
 
 /** Everything that is stored of a recording that `refusalOf` has let through. */

@@ -48,16 +48,18 @@ function cleanRoute(fixes: Fix[], start: number, elapsed: number): Route {
       north <= 90 &&
       east >= -180 &&
       east <= 180;
-    if (!usable || (north === 0 && east === 0)) continue;
+    // Half a unit away from zero and then truncated: rounding without a call.
+    const y = (north * UNITS_PER_DEGREE + (north < 0 ? -0.5 : 0.5)) | 0;
+    const x = (east * UNITS_PER_DEGREE + (east < 0 ? -0.5 : 0.5)) | 0;
+    if (!usable || (y === 0 && x === 0)) continue;
 
     const at = (offset + 0.5) >>> 0;
     if (at === previous) continue;
     if (at < previous) return cleanRoute(sortedByTime(fixes), start, elapsed);
 
-    // An integer array truncates, so half a unit away from zero rounds without a call.
     time[count] = previous = at;
-    lat[count] = north * UNITS_PER_DEGREE + (north < 0 ? -0.5 : 0.5);
-    lon[count] = east * UNITS_PER_DEGREE + (east < 0 ? -0.5 : 0.5);
+    lat[count] = y;
+    lon[count] = x;
     altitude[count++] = fix[3] ?? NaN;
   }
   return firstFixes({ time, lat, lon, altitude }, count < 2 ? 0 : count);

@@ -1,5 +1,6 @@
 import { difference, uniqBy } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
+import { attempt } from "es-toolkit/util";
 
 import type { Database } from "@/db/database";
 import { settleDuplicates } from "@/db/duplicates";
@@ -9,7 +10,7 @@ import { putWorkouts, removeWorkouts } from "@/db/writeWorkouts";
 import { analyse, type Analysis } from "@/lib/analysis/analyse";
 import type { Workout } from "@/lib/analysis/workout";
 import { keepFiner } from "@/lib/recording/keepFiner";
-import { refusalOf, type Recording } from "@/lib/recording/recording";
+import { refusalOf, type Recording, type Refusal } from "@/lib/recording/recording";
 import { contains } from "@/lib/weeks/calendar";
 import type { Batch, ImportPage, Inventory } from "@/services/health/HealthSource";
 
@@ -24,16 +25,22 @@ export type Writing =
   /** Never brings back a workout that was deleted while it was being read. */
   | "existing";
 
-/** Analyses a workout that is already stored, so that reading it again loses nothing. */
-async function reanalyse(db: Database, fresh: Recording, stored: Workout): Promise<Analysis> {
-  const distanceM = fresh.distanceM || (stored.distanceIsRecorded ? stored.distanceM : null);
-  const recording = { ...fresh, distanceM };
-  const analysis = analyse(recording);
-  const { fixCount, readingCount, approximate } = analysis.summary;
-  const mayBeCoarser =
-    fixCount < stored.fixCount || readingCount < stored.readingCount || approximate;
-  if (!mayBeCoarser) return analysis;
+/** With a workout that is already stored, it makes sure that reading it again loses nothing. */
+async function analysed(
+  db: Database,
+  fresh: Recording,
+  stored?: Workout,
+): Promise<Analysis | Refusal> {
+  const refusal = refusalOf(fresh);
+  if (refusal) return refusal;
 
+  const distanceM = fresh.distanceM || (stored?.distanceIsRecorded ? stored.distanceM : null);
+  const recording = { ...fresh, distanceM };
+  const [, analysis] = attempt(() => analyse(recording));
+  if (!analysis || !stored) return analysis ?? "unreadable";
+
+  const { fixCount, readingCount } = analysis.summary;
+  if (fixCount >= stored.fixCount && readingCount >= stored.readingCount) return analysis;
   const samples = await db.read((sql) => samplesOf(sql, stored.id));
   return samples === "damaged" ? analysis : analyse(keepFiner(recording, samples, stored.start));
 }
@@ -68,12 +75,15 @@ export async function storeDelivery(
     const before = stored.find((workout) => workout.id === id);
     if (!before && writing === "existing") continue;
 
-    const reason = refusalOf(recording);
-    if (reason) {
-      skipped.push({ id, reason, start: Number.isFinite(start) ? Math.round(start) : null });
+    const analysis = await analysed(db, recording, before);
+    if (typeof analysis === "string") {
+      skipped.push({
+        id,
+        reason: analysis,
+        start: Number.isFinite(start) ? Math.round(start) : null,
+      });
       continue;
     }
-    const analysis = before ? await reanalyse(db, recording, before) : analyse(recording);
     const unchanged =
       isEqual(before, { ...before, ...analysis.summary }) &&
       !skippedBefore.some((workout) => workout.id === id);

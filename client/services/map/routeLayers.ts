@@ -38,6 +38,9 @@ export function spotFeatures(spots: Spot[]): GeoJSON.FeatureCollection {
   };
 }
 
+export const IS_GAP = ["==", ["get", "shade"], GAP] as const;
+export const WAS_RUN = ["!=", ["get", "shade"], GAP] as const;
+
 const ROUND = { lineCap: "round", lineJoin: "round" } as const;
 
 export function routeStyles({
