@@ -30,6 +30,9 @@ export function Startup({ children }: PropsWithChildren): ReactElement | null {
       try {
         const preferences = await Preferences.load(AsyncStorage);
         return await openLibrary(await connectExpoSqlite(), preferences, health);
+      } catch (cause) {
+        console.error("The library did not open", cause);
+        throw cause;
       } finally {
         await fonts;
       }

@@ -4,6 +4,7 @@ import { App } from "@/App";
 import type { Services } from "@/services/Services";
 import { registerRootComponent } from "expo";
 import type { ReactElement } from "react";
+import { enableScreens } from "react-native-screens";
 
 import { sampleHistory, steadyHistory } from "./athlete/history";
 import { Controls } from "./frame/Controls";
@@ -39,4 +40,6 @@ function DevEntry(): ReactElement {
   );
 }
 
+// On by default on phones. It hides the tabs that are not in front.
+enableScreens();
 registerRootComponent(DevEntry);

@@ -7,7 +7,6 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
-import { enableScreens } from "react-native-screens";
 
 import { usePalette } from "@/context/contexts";
 import { useLibrarySync } from "@/hooks/useLibrarySync";
@@ -21,9 +20,6 @@ import { ZoneTimeScreen } from "@/screens/ZoneTimeScreen";
 
 import type { StackRoutes } from "./routes";
 import { Tabs } from "./Tabs";
-
-// Phones have it on already. In a browser it hides the tabs that are not in front.
-enableScreens();
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 

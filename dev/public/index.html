@@ -21,6 +21,11 @@
         min-width: 0;
         background: #1b2027;
       }
+      /* As on a phone, a covered screen stays laid out. Otherwise its list would lose its place. */
+      .phone div[style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       .controls {
         display: none;
       }

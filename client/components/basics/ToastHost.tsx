@@ -34,7 +34,12 @@ export function ToastHost({ children }: PropsWithChildren): ReactElement {
     <ToastContext value={show}>
       {children}
       {toast && (
-        <Animated.View entering={FadeInDown} role="alert" style={[styles.toast, { bottom }]}>
+        <Animated.View
+          testID="toast"
+          entering={FadeInDown}
+          role="alert"
+          style={[styles.toast, { bottom }]}
+        >
           <AppText variant="note" tone="onInk" fill style={styles.message}>
             {toast.message}
           </AppText>
