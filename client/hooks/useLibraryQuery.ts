@@ -11,13 +11,13 @@ import type { Sql } from "@/db/database";
 export const LIBRARY_QUERIES = ["library"];
 
 /** Reads the database, and again after every write. `read` also gets its own last result. */
-export function useLibraryQuery<Data>(
+export function useLibraryQuery<Data, Selected = Data>(
   key: unknown[],
   read: (db: Sql, last: Data | undefined) => Promise<Data>,
-  options?: Pick<UseQueryOptions<Data>, "enabled" | "gcTime" | "subscribed">,
-): UseQueryResult<Data> {
+  options?: Pick<UseQueryOptions<Data, Error, Selected>, "gcTime" | "select" | "subscribed">,
+): UseQueryResult<Selected> {
   const { db } = useLibrary();
-  return useQuery<Data>({
+  return useQuery<Data, Error, Selected>({
     queryKey: [...LIBRARY_QUERIES, ...key],
     queryFn: ({ client, queryKey }) => db.read((sql) => read(sql, client.getQueryData(queryKey))),
     placeholderData: keepPreviousData,

@@ -1,14 +1,15 @@
 import type { UseQueryResult } from "@tanstack/react-query";
+import { useCallback } from "react";
 
 import { countInstead } from "@/db/duplicates";
 import { firstWorkoutStart, workoutsIn } from "@/db/readWorkouts";
 import { saveTargets, storedTargets } from "@/db/targets";
 import { storedZones } from "@/db/zones";
 import type { WorkoutType } from "@/lib/recording/recording";
-import { shiftWeek, weekOf, weeksBetween } from "@/lib/weeks/calendar";
-import { reportOn, type WeekReport } from "@/lib/weeks/report";
+import { weekOf, weeksBetween } from "@/lib/weeks/calendar";
+import { reportOn, type History, type WeekReport } from "@/lib/weeks/report";
 import type { Targets } from "@/lib/weeks/targets";
-import { trendReach, trendWeeks } from "@/lib/weeks/trend";
+import { newestInTrend, trendReach, trendWeeks } from "@/lib/weeks/trend";
 import type { ZoneTable } from "@/lib/zones/zones";
 
 import { useLibraryChange, type Change } from "./useChange";
@@ -17,35 +18,45 @@ import { usePreference } from "./usePreference";
 import { useThisWeek } from "./useThisWeek";
 
 export interface ZoneTime extends WeekReport {
-  weeksBack: number;
-  /** How many weeks back the first workout is. */
-  weeksOfHistory: number;
   zones: ZoneTable;
   targets: Targets;
 }
 
-export function useZoneTime(wanted: number, type: WorkoutType | "all"): UseQueryResult<ZoneTime> {
+type Loaded = History & Pick<ZoneTime, "zones" | "targets">;
+
+/** Twelve weeks are read at a time, so stepping among them or filtering them reads nothing. */
+export function useZoneTime(
+  weeksBack: number,
+  type: WorkoutType | "all",
+): UseQueryResult<ZoneTime> {
   const thisWeek = useThisWeek();
   const weekStart = usePreference("weekStart");
-  return useLibraryQuery(
-    ["zoneTime", thisWeek, wanted, type],
+  const select = useCallback(
+    ({ zones, targets, ...history }: Loaded) => ({
+      ...reportOn(history, weeksBack, type),
+      zones,
+      targets,
+    }),
+    [weeksBack, type],
+  );
+  return useLibraryQuery<Loaded, ZoneTime>(
+    ["zoneTime", thisWeek, newestInTrend(weeksBack)],
     async (db) => {
-      const firstWeek = weekOf((await firstWorkoutStart(db)) ?? thisWeek.start, weekStart);
-      const weeksOfHistory = Math.max(0, weeksBetween(firstWeek, thisWeek));
-      const weeksBack = Math.min(wanted, weeksOfHistory);
-      const trend = trendWeeks(thisWeek, weeksBack);
-      const workouts = (await workoutsIn(db, trendReach(trend))).filter(
-        (workout) => type === "all" || workout.type === type,
+      const firstWeek = weekOf(
+        Math.min((await firstWorkoutStart(db)) ?? Infinity, thisWeek.start),
+        weekStart,
       );
+      const trend = trendWeeks(thisWeek, Math.min(weeksBack, weeksBetween(firstWeek, thisWeek)));
       return {
-        ...reportOn(workouts, { week: shiftWeek(thisWeek, -weeksBack), trend, firstWeek }),
-        weeksBack,
-        weeksOfHistory,
+        thisWeek,
+        firstWeek,
+        trend,
+        workouts: await workoutsIn(db, trendReach(trend)),
         zones: (await storedZones(db)).appliedZones,
         targets: await storedTargets(db),
       };
     },
-    { gcTime: 0 },
+    { gcTime: 0, select },
   );
 }
 

@@ -121,9 +121,8 @@ describe.each([
       const search = await searchOver(loops, device);
       device.beforeStep = vi.fn();
       expect(await search({ area })).toEqual(ids);
-      expect(
-        device.beforeStep.mock.calls.filter(([sql]) => sql.includes('"samples"')),
-      ).toHaveLength(routesRead);
+      const [, [wanted]] = device.beforeStep.mock.calls.find(([sql]) => sql.includes("samples"));
+      expect(JSON.parse(wanted)).toHaveLength(routesRead);
     },
   );
 

@@ -21,7 +21,7 @@ export function PresetNameDialog({
   const [tried, setTried] = useState(false);
   const others = usePresets().filter(({ id }) => id !== preset?.id);
   const { name, fault } = reviewPresetName(typed, others);
-  const submit = (): void => (fault || dialog.change.isPending ? setTried(true) : onName(name));
+  const submit = (): void => (fault || dialog.change?.isPending ? setTried(true) : onName(name));
 
   return (
     <Dialog

@@ -1,4 +1,4 @@
-import { boundsOf, type Area } from "@/lib/map/area";
+import type { Area } from "@/lib/map/area";
 import { clean } from "@/lib/recording/clean";
 import { pack } from "@/lib/recording/pack";
 import type { Recording, WorkoutType } from "@/lib/recording/recording";
@@ -58,7 +58,7 @@ export function analyse(recording: Recording): Analysis {
   const perBpm = timePerBpm(heartRate, pauses);
   const heart = heartRateFigures(perBpm);
   const { bytes, checksum } = pack({ route, heartRate, pauses });
-  const bounds = boundsOf(route);
+  const footprint = footprintOf(route);
 
   const start = Math.round(recording.start);
   const elapsedMs = Math.round(recording.end - recording.start);
@@ -83,17 +83,17 @@ export function analyse(recording: Recording): Analysis {
       ...heart,
       unmeasuredMs: Math.max(0, Math.min(durationMs, activeMs) - heart.measuredMs),
       approximate: spansIntervals(heartRate),
-      routeNeedsConsent: bounds === null && recording.routeNeedsConsent === true,
+      routeNeedsConsent: footprint === null && recording.routeNeedsConsent === true,
       fixCount: route.time.length,
       readingCount: heartRate.time.length,
       samplesChecksum: checksum,
     },
-    place: bounds && {
-      ...bounds,
+    place: footprint && {
+      ...footprint.bounds,
       startLat: route.lat[0] / UNITS_PER_DEGREE,
       startLon: route.lon[0] / UNITS_PER_DEGREE,
     },
-    footprint: bounds ? footprintOf(route, bounds) : "",
+    footprint: footprint?.legs ?? "",
     timePerBpm: perBpm,
     packed: bytes,
   };

@@ -1,4 +1,3 @@
-import { boundsOf } from "@/lib/map/area";
 import { shapeOf, type Shape } from "@/lib/map/shape";
 import type { HeartRate, Samples } from "@/lib/recording/samples";
 
@@ -18,9 +17,8 @@ export interface OpenedSamples {
 
 export function openSamples(samples: Samples, workout: Summary): OpenedSamples {
   const trace = traceOf(samples, workout);
-  const bounds = boundsOf(trace);
   return {
     heartRate: samples.heartRate,
-    route: bounds && { trace, shape: shapeOf(trace, bounds) },
+    route: trace.time.length > 0 ? { trace, shape: shapeOf(trace) } : null,
   };
 }

@@ -23,36 +23,38 @@ export function wrapArea({ minLat, maxLat, minLon, maxLon }: Area): Area {
   return { minLat, maxLat, minLon: minLon + shift, maxLon: Math.min(maxLon, minLon + 360) + shift };
 }
 
-export function boundsOf({ lat, lon }: Route): Area | null {
-  if (lat.length === 0) return null;
+/** Around the fixes from `from` up to `to`, on the same turn of the globe as the route's first. */
+export function extentOf({ lat, lon }: Route, from: number, to: number): Area {
   const halfTurn = 180 * UNITS_PER_DEGREE;
   const firstLon = lon[0];
-  let south = lat[0];
-  let north = south;
-  let west = firstLon;
-  let east = firstLon;
+  let south = Infinity;
+  let north = -Infinity;
+  let west = Infinity;
+  let east = -Infinity;
 
-  for (let i = 1, size = lat.length; i < size; i++) {
+  for (let i = from; i < to; i++) {
     const y = lat[i];
     if (y < south) south = y;
-    else if (y > north) north = y;
+    if (y > north) north = y;
 
     let x = lon[i];
-    if (x >= west && x <= east) continue;
     if (x - firstLon > halfTurn) x -= 2 * halfTurn;
     else if (firstLon - x > halfTurn) x += 2 * halfTurn;
     if (x < west) west = x;
-    else if (x > east) east = x;
+    if (x > east) east = x;
   }
-  return wrapArea({
+  return {
     minLat: south / UNITS_PER_DEGREE,
     maxLat: north / UNITS_PER_DEGREE,
     minLon: west / UNITS_PER_DEGREE,
     maxLon: east / UNITS_PER_DEGREE,
-  });
+  };
 }
 
-export function hasPointIn({ lat, lon }: Route, { minLat, maxLat, minLon, maxLon }: Area): boolean {
+export function hasPointIn(
+  { lat, lon }: Pick<Route, "lat" | "lon">,
+  { minLat, maxLat, minLon, maxLon }: Area,
+): boolean {
   for (let i = 0, size = lat.length; i < size; i++) {
     const y = lat[i] / UNITS_PER_DEGREE;
     if (y < minLat || y > maxLat) continue;

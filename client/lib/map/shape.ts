@@ -1,6 +1,6 @@
 import { UNITS_PER_DEGREE, type Route } from "@/lib/recording/samples";
 
-import type { Area } from "./area";
+import { extentOf } from "./area";
 import { boxOfArea, worldX, worldY, type Box, type Point } from "./projection";
 
 /** A route in world coordinates. */
@@ -15,16 +15,19 @@ export interface Shape {
 /** Laps make Douglas–Peucker quadratic, so it runs on pieces of this many points. */
 const PIECE = 128;
 
-export function shapeOf({ lat, lon }: Route, bounds: Area): Shape {
+export function shapeOf(route: Route): Shape {
+  const { lat, lon } = route;
   const size = lat.length;
+  const box = boxOfArea(extentOf(route, 0, size));
+  const middle = (box.left + box.right) / 2;
   const x = new Float64Array(size);
   const y = new Float64Array(size);
-  const west = Math.round(bounds.minLon * UNITS_PER_DEGREE);
   for (let i = 0; i < size; i++) {
-    x[i] = worldX(lon[i] / UNITS_PER_DEGREE) + (lon[i] < west ? 1 : 0);
+    const wrapped = worldX(lon[i] / UNITS_PER_DEGREE);
+    x[i] = wrapped + Math.round(middle - wrapped);
     y[i] = worldY(lat[i] / UNITS_PER_DEGREE);
   }
-  return { x, y, prominence: prominenceOf(x, y), box: boxOfArea(bounds) };
+  return { x, y, prominence: prominenceOf(x, y), box };
 }
 
 export function pointOf({ x, y }: Shape, index: number): Point {

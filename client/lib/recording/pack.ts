@@ -1,4 +1,4 @@
-import { spansIntervals, type Samples } from "./samples";
+import { spansIntervals, type Route, type Samples } from "./samples";
 
 /*
  * A header of 32-bit words, then each column whole, so that reading one is a view and not a loop.
@@ -10,6 +10,7 @@ import { spansIntervals, type Samples } from "./samples";
 const VERSION = 1;
 const HEADER_WORDS = 6;
 const CHECKSUM_WORD = 1;
+const LAT_COLUMN = 1;
 
 export class DamagedSamplesError extends Error {
   override name = "DamagedSamplesError";
@@ -89,4 +90,25 @@ export function unpack(bytes: Uint8Array): Samples {
   const until = ends > 0 ? next(Uint32Array, ends) : time;
   const pauses = next(Uint32Array, edges);
   return { route, heartRate: { time, until, bpm: next(Uint8Array, readings) }, pauses };
+}
+
+/** The offset and length in bytes of the latitudes of these runs of fixes, then of their longitudes. */
+export function coordinateSlices(
+  fixCount: number,
+  runs: [first: number, count: number][],
+): number[][] {
+  return [LAT_COLUMN, LAT_COLUMN + 1].flatMap((column) =>
+    runs.map(([first, count]) => [4 * (HEADER_WORDS + column * fixCount + first), 4 * count]),
+  );
+}
+
+/** Reads the bytes that `coordinateSlices` named, given in hex. */
+export function unpackCoordinates(hex: string): Pick<Route, "lat" | "lon"> {
+  const count = Math.floor(hex.length / 16);
+  const words = new Int32Array(2 * count);
+  const view = new DataView(words.buffer);
+  // Written big-endian, which leaves the bytes in the order they came.
+  for (let i = 0; i < words.length; i++)
+    view.setUint32(4 * i, parseInt(hex.slice(8 * i, 8 * i + 8), 16));
+  return { lat: words.subarray(0, count), lon: words.subarray(count) };
 }

@@ -1,73 +1,96 @@
-import { TURNS, type Area } from "@/lib/map/area";
-import { UNITS_PER_DEGREE, type Route } from "@/lib/recording/samples";
+import { range } from "es-toolkit/math";
+
+import { extentOf, TURNS, wrapArea, type Area } from "@/lib/map/area";
+import type { Route } from "@/lib/recording/samples";
 
 /*
- * A footprint lists the cells that hold a point of the route, on a grid laid over its bounding
- * box, as two printable characters a cell. Runs from one front door all have overlapping boxes,
- * so without it a search near home would read nearly every route.
+ * Runs from one front door all have overlapping bounding boxes, so a search near home needs
+ * something finer. A footprint cuts the route into legs and holds the box of each, on a grid over
+ * the whole route's box. It is text: four sides a leg, two printable digits a side.
  */
-const GRID = 90;
-const FIRST_CHARACTER = 33;
+const LEGS = 96;
+const BASE = 90;
+const ZERO = 33;
+const CHARACTERS_PER_LEG = 8;
 /** In cells. Keeps rounding at a cell's edge from deciding a match. */
 const DOUBT = 0.01;
 
-/** The grid is a hair larger than the box, so that its far edges fall inside the last cell. */
-function cellsPerDegree(low: number, high: number): number {
-  return GRID / (high - low + 1e-6);
+export type Leg = [firstFix: number, fixes: number];
+
+function legOf(index: number, fixCount: number): Leg {
+  const length = Math.ceil(fixCount / LEGS);
+  return [index * length, Math.min(length, fixCount - index * length)];
 }
 
-export function footprintOf({ lat, lon }: Route, bounds: Area): string {
-  const rowsPerUnit = cellsPerDegree(bounds.minLat, bounds.maxLat) / UNITS_PER_DEGREE;
-  const columnsPerUnit = cellsPerDegree(bounds.minLon, bounds.maxLon) / UNITS_PER_DEGREE;
-  const south = Math.round(bounds.minLat * UNITS_PER_DEGREE);
-  const west = Math.round(bounds.minLon * UNITS_PER_DEGREE);
-  const seen = new Uint8Array(GRID * GRID);
-  const characters: number[] = [];
-
-  for (let i = 0, size = lat.length, last = -1; i < size; i++) {
-    const east = lon[i] - west;
-    const column = ((east < 0 ? east + 360 * UNITS_PER_DEGREE : east) * columnsPerUnit) | 0;
-    const row = ((lat[i] - south) * rowsPerUnit) | 0;
-    const cell = row * GRID + column;
-    if (cell === last) continue;
-    last = cell;
-    if (seen[cell] === 1) continue;
-    seen[cell] = 1;
-    characters.push(FIRST_CHARACTER + row, FIRST_CHARACTER + column);
-  }
-  return String.fromCharCode(...characters);
+/** An area's south, north, west and east, in cells of the grid over `bounds`. */
+function inCells(area: Area, bounds: Area, turn = 0): number[] {
+  // The grid is a hair larger than the box, so that its far edges fall inside the last cell.
+  const rows = BASE ** 2 / (bounds.maxLat - bounds.minLat + 1e-6);
+  const columns = BASE ** 2 / (bounds.maxLon - bounds.minLon + 1e-6);
+  return [
+    (area.minLat - bounds.minLat) * rows,
+    (area.maxLat - bounds.minLat) * rows,
+    (area.minLon + turn - bounds.minLon) * columns,
+    (area.maxLon + turn - bounds.minLon) * columns,
+  ];
 }
 
-/** Whether the route has a point in the area, or "unsure" where only its points can tell. */
-export function footprintMeets(footprint: string, bounds: Area, area: Area): boolean | "unsure" {
-  const rows = cellsPerDegree(bounds.minLat, bounds.maxLat);
-  const columns = cellsPerDegree(bounds.minLon, bounds.maxLon);
-  // A side of the area that clears the box cuts no cell, however close it comes.
-  const from = (edge: number, low: number, scale: number): number =>
-    edge < low ? -Infinity : (edge - low) * scale + FIRST_CHARACTER;
-  const to = (edge: number, low: number, high: number, scale: number): number =>
-    edge > high ? Infinity : (edge - low) * scale + FIRST_CHARACTER;
-  const south = from(area.minLat, bounds.minLat, rows);
-  const north = to(area.maxLat, bounds.minLat, bounds.maxLat, rows);
-  let verdict: false | "unsure" = false;
+export interface Footprint {
+  bounds: Area;
+  legs: string;
+}
+
+export function footprintOf(route: Route): Footprint | null {
+  const boxes = range(LEGS)
+    .map((index) => legOf(index, route.time.length))
+    .filter(([, fixes]) => fixes > 0)
+    .map(([first, fixes]) => extentOf(route, first, first + fixes));
+  if (boxes.length === 0) return null;
+
+  const whole = boxes.reduce((a, b) => ({
+    minLat: Math.min(a.minLat, b.minLat),
+    maxLat: Math.max(a.maxLat, b.maxLat),
+    minLon: Math.min(a.minLon, b.minLon),
+    maxLon: Math.max(a.maxLon, b.maxLon),
+  }));
+  const digits: number[] = [];
+  const write = (side: number): number =>
+    digits.push(ZERO + ((side / BASE) | 0), ZERO + ((side | 0) % BASE));
+  boxes.forEach((box) => inCells(box, whole).forEach(write));
+  return { bounds: wrapArea(whole), legs: String.fromCharCode(...digits) };
+}
+
+/**
+ * True if the route surely has a point in the area. Otherwise the legs whose points could tell,
+ * and nearly always there are none.
+ */
+export function footprintMeets(
+  { bounds, legs }: Footprint,
+  fixCount: number,
+  area: Area,
+): true | Leg[] {
+  const sideAt = (at: number): number =>
+    (legs.charCodeAt(at) - ZERO) * BASE + legs.charCodeAt(at + 1) - ZERO;
+  const doubtful: Leg[] = [];
 
   for (const turn of TURNS) {
-    if (area.maxLon + turn < bounds.minLon - 1 || area.minLon + turn > bounds.maxLon + 1) continue;
-    const west = from(area.minLon + turn, bounds.minLon, columns);
-    const east = to(area.maxLon + turn, bounds.minLon, bounds.maxLon, columns);
+    if (area.maxLon + turn < bounds.minLon || area.minLon + turn > bounds.maxLon) continue;
+    const [south, north, west, east] = inCells(area, bounds, turn);
+    const inRows = (row: number): number => Number(row - DOUBT > south && row + 1 + DOUBT < north);
+    const inColumns = (column: number): number =>
+      Number(column - DOUBT > west && column + 1 + DOUBT < east);
 
-    for (let i = 0; i < footprint.length; i += 2) {
-      const row = footprint.charCodeAt(i);
-      const low = row - DOUBT;
-      const high = row + 1 + DOUBT;
-      if (high < south || low > north) continue;
-      const column = footprint.charCodeAt(i + 1);
-      const left = column - DOUBT;
-      const right = column + 1 + DOUBT;
-      if (right < west || left > east) continue;
-      if (low > south && high < north && left > west && right < east) return true;
-      verdict = "unsure";
+    for (let at = 0; at < legs.length; at += CHARACTERS_PER_LEG) {
+      const bottom = sideAt(at);
+      const top = sideAt(at + 2);
+      if (top + 1 + DOUBT < south || bottom - DOUBT > north) continue;
+      const left = sideAt(at + 4);
+      const right = sideAt(at + 6);
+      if (right + 1 + DOUBT < west || left - DOUBT > east) continue;
+      // Three sides inside put a whole edge of the box inside, and every edge has a point on it.
+      if (inRows(bottom) + inRows(top) + inColumns(left) + inColumns(right) >= 3) return true;
+      doubtful.push(legOf(at / CHARACTERS_PER_LEG, fixCount));
     }
   }
-  return verdict;
+  return doubtful;
 }

@@ -1,12 +1,26 @@
+import { clamp } from "es-toolkit/math";
+
 import type { Workout } from "@/lib/analysis/workout";
+import type { WorkoutType } from "@/lib/recording/recording";
 import type { Zone } from "@/lib/zones/zones";
 
-import { contains, daysOf, type Period } from "./calendar";
+import { contains, daysOf, shiftWeek, weeksBetween, type Period } from "./calendar";
 import { totalsOf, type Totals } from "./totals";
 import { averageBefore, type WeeklyAverage } from "./trend";
 
+/** Twelve weeks, and the workouts within their reach. */
+export interface History {
+  thisWeek: Period;
+  firstWeek: Period;
+  trend: Period[];
+  workouts: Workout[];
+}
+
 /** Everything that the Zone time screen shows of one week. */
 export interface WeekReport {
+  weeksBack: number;
+  /** How many weeks back the first workout is. */
+  weeksOfHistory: number;
   totals: Totals;
   days: Totals[];
   trend: Totals[];
@@ -15,17 +29,28 @@ export interface WeekReport {
   workouts: Workout[];
 }
 
+/** Reports on the week of the twelve that is nearest to the one wanted. */
 export function reportOn(
-  workouts: Workout[],
-  { week, trend, firstWeek }: { week: Period; trend: Period[]; firstWeek: Period },
+  history: History,
+  wantedBack: number,
+  type: WorkoutType | "all",
 ): WeekReport {
-  const ofWeek = workouts.filter(({ start }) => contains(week, start));
+  const { thisWeek, firstWeek, trend } = history;
+  const [weeksOfHistory, oldest, newest] = [firstWeek, trend[0], trend[trend.length - 1]].map(
+    (week) => weeksBetween(week, thisWeek),
+  );
+  const weeksBack = clamp(wantedBack, newest, Math.min(oldest, weeksOfHistory));
+  const week = shiftWeek(thisWeek, -weeksBack);
+  const ofType = history.workouts.filter((workout) => type === "all" || workout.type === type);
+  const workouts = ofType.filter(({ start }) => contains(week, start));
   return {
-    totals: totalsOf(ofWeek, week),
-    days: daysOf(week).map((day) => totalsOf(ofWeek, day)),
-    trend: trend.map((period) => totalsOf(workouts, period)),
-    average: averageBefore(workouts, week, firstWeek),
-    workouts: ofWeek,
+    weeksBack,
+    weeksOfHistory,
+    totals: totalsOf(workouts, week),
+    days: daysOf(week).map((day) => totalsOf(workouts, day)),
+    trend: trend.map((period) => totalsOf(ofType, period)),
+    average: averageBefore(ofType, week, firstWeek),
+    workouts,
   };
 }
 

@@ -9,11 +9,16 @@ const TREND_WEEKS = 12;
 const AVERAGED_WEEKS = 4;
 
 /**
- * The twelve weeks around the one shown, oldest first. They are counted back from this week in
- * whole dozens, so that the columns stay put while the runner steps or taps among them.
+ * How many weeks back the newest of the twelve is. They are counted from this week in whole dozens,
+ * so that the columns stay put while the runner steps or taps among them.
  */
+export function newestInTrend(weeksBack: number): number {
+  return weeksBack - (weeksBack % TREND_WEEKS);
+}
+
+/** The twelve weeks around the one shown, oldest first. */
 export function trendWeeks(thisWeek: Period, weeksBack: number): Period[] {
-  const newest = weeksBack - (weeksBack % TREND_WEEKS);
+  const newest = newestInTrend(weeksBack);
   return range(TREND_WEEKS).map((column) => shiftWeek(thisWeek, column + 1 - TREND_WEEKS - newest));
 }
 

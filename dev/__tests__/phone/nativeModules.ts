@@ -9,7 +9,7 @@ import { nativeHealthConnect } from "../support/simulatedHealthConnect";
 
 NativeModules.HealthConnect = nativeHealthConnect;
 NativeModules.RNMBXModule.EventTypes.CameraChanged = "camerachanged";
-NativeModules.RNViewShot = { captureRef: jest.fn(async () => btoa("png")) };
+NativeModules.RNViewShot.captureRef.mockResolvedValue(btoa("png"));
 for (const picker of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
   NativeModules[`RNC${picker}Picker`] = { open: jest.fn(), dismiss: jest.fn() };
 }
@@ -68,6 +68,11 @@ jest.mock("../../../node_modules/expo-media-library/src/ExpoMediaLibraryNext", (
     static create = jest.fn();
   },
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
+
+jest.mock("../../../node_modules/expo-haptics/src/ExpoHaptics", () => ({
+  selectionAsync: jest.fn(),
+  performHapticsAsync: jest.fn(),
 }));
 
 // There is no development server for the database inspector to call.

@@ -77,7 +77,7 @@ it("saves a card of 1080 by 1920 pixels with add-only access, and erases its fil
   expect([width * pixelsPerUnit, height * pixelsPerUnit]).toEqual([1080, 1920]);
   expect(mediaLibrary.requestPermissionsAsync.mock.calls[0][0]).toBe(true);
   const card = new File(mediaLibrary.Asset.create.mock.calls[0][0]);
-  expect([card.extension, card.textSync()]).toEqual([".png", "png"]);
+  expect([card.extension, card.base64Sync()]).toEqual([".png", btoa("png")]);
   await phonePhotos.erase();
   expect(card.exists).toBe(false);
 });

@@ -45,7 +45,7 @@ export class Device {
   async launch(health) {
     if (this.sqlite.inTransaction) this.sqlite.exec("ROLLBACK");
     const watched = (step) => async (name, value) => {
-      this.beforeStep(name);
+      this.beforeStep(name, value);
       return step(name, value);
     };
     const storage = storageIn(this.items);
