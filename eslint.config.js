@@ -3,15 +3,9 @@ const expo = require("eslint-config-expo/flat");
 const prettier = require("eslint-config-prettier/flat");
 
 // Each layer may import only from those after it.
-const LAYERS = [
-  ["screens"],
-  ["components"],
-  ["hooks"],
-  ["context"],
-  ["services"],
-  ["db"],
-  ["lib"],
-].map((folders) => folders.map((folder) => `./client/${folder}`));
+const LAYERS = ["screens", "components", "hooks", "context", "services", "db", "lib"].map(
+  (folder) => `./client/${folder}`,
+);
 
 module.exports = defineConfig([
   { ignores: ["**/dist", "**/.expo", "ios", "android", "test-results", "playwright-report"] },
@@ -36,7 +30,7 @@ module.exports = defineConfig([
             { target: "./client", from: ["./dev", "./e2e", "./bench"] },
             ...LAYERS.slice(1).map((target, index) => ({
               target,
-              from: LAYERS.slice(0, index + 1).flat(),
+              from: LAYERS.slice(0, index + 1),
             })),
           ],
         },
@@ -68,5 +62,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  // The benchmark installs its own packages when it runs.
+  { files: ["bench/**"], rules: { "import/no-unresolved": "off" } },
   { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
 ]);

@@ -8,6 +8,7 @@ import { enableScreens } from "react-native-screens";
 
 import { sampleHistory, steadyHistory } from "./athlete/history";
 import { Controls } from "./frame/Controls";
+import { databaseFilesReleased } from "./frame/databaseFiles";
 import { BrowserDateField } from "./standIns/BrowserDateField";
 import { StandInHealth, type Seed } from "./standIns/StandInHealth";
 import { StandInMap } from "./standIns/StandInMap";
@@ -42,4 +43,4 @@ function DevEntry(): ReactElement {
 
 // On by default on phones. It hides the tabs that are not in front.
 enableScreens();
-registerRootComponent(DevEntry);
+void databaseFilesReleased().then(() => registerRootComponent(DevEntry));

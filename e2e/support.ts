@@ -12,6 +12,7 @@ const NOW = "2027-01-07T12:00Z";
 
 export const test = base.extend({
   origin: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from it
     async ({}, provide) => {
       const { url, stop } = await serveBuild();
       await provide(url);

@@ -1,7 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 
-import { tour } from "../dev/node/tour";
 import { expect, test } from "./support";
+import { tour } from "../dev/node/tour";
 
 test.use({ query: "" });
 

@@ -35,7 +35,7 @@ test("check 3: a custom Z3 stays when max HR changes, and its overlap is flagged
   app,
 }) => {
   await save(app, { "Z3 low": "135", "Z3 high": "150" });
-  await save(app, { "Max heart rate": "200" });
+  await save(app, { "Max HR": "200" });
   await app.relaunch();
   await expectTexts(app, { "card-week": /Your zones overlap/, "week-minutes-2": "10 min" });
 

@@ -52,7 +52,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     cardLight: "#FFFFFF",
     cardRim: "#E6E4DD",
     shadow: "rgba(52, 46, 30, 0.1)",
-    tabBar: "#DEDCD4",
+    tabBar: "#F6F5F0",
     control: "#D9D8D3",
     controlRim: "#D9D8D3",
     field: "#F4F3EE",

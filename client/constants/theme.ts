@@ -21,5 +21,5 @@ export const TYPE = {
   figureLarge: { fontFamily: FONTS.figuresStrong, fontSize: 21, lineHeight: 28 },
   figure: { fontFamily: FONTS.figuresStrong, fontSize: 17, lineHeight: 22 },
   figureSmall: { fontFamily: FONTS.figures, fontSize: 13, lineHeight: 18 },
-  unit: { fontFamily: FONTS.figures, fontSize: 11 },
+  unit: { fontFamily: FONTS.text, fontSize: 11 },
 } satisfies Record<string, TextStyle>;

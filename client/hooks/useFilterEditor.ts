@@ -21,7 +21,7 @@ export interface FilterEditor {
 }
 
 /** `drawnArea` is the area that the runner last brought back from the map. */
-export function useFilterEditor(drawnArea: Area | undefined): FilterEditor {
+export function useFilterEditor(drawnArea: Area | undefined, onApplied: () => void): FilterEditor {
   const units = useUnits();
   const remember = useSetPreference("lastSearch");
   const [draft, setDraft] = useState<FilterDraft>(usePreference("lastSearch") ?? NO_FILTER);
@@ -43,6 +43,7 @@ export function useFilterEditor(drawnArea: Area | undefined): FilterEditor {
       if (!filter) return;
       Keyboard.dismiss();
       remember(filter);
+      onApplied();
     },
     clear() {
       setDraft(NO_FILTER);

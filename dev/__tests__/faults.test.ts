@@ -1,10 +1,9 @@
-import { isEqual } from "es-toolkit";
-import { afterEach, describe, expect, it, vi } from "vitest";
-
 import { steady } from "@/__tests__/support/recordings";
 import { samplesOf } from "@/db/readWorkouts";
 import { calculatedZones, zoneByBpm } from "@/lib/zones/zones";
 import { STALL_MS } from "@/services/library/Importer";
+import { isEqual } from "es-toolkit";
+import { afterEach, describe, expect, it, vi } from "vitest";
 
 import { cleanImport, dailyRuns, Device, shortRun, storeWith } from "./support/library";
 

@@ -1,8 +1,7 @@
-import { openURL } from "expo-linking";
-import { describe, expect, it } from "vitest";
-
 import { beats } from "@/__tests__/support/recordings";
 import { healthConnect } from "@/services/health/healthConnect/healthConnect";
+import { openURL } from "expo-linking";
+import { describe, expect, it } from "vitest";
 
 import { dailyRuns, idsOf, launch, shortRun } from "./support/library";
 import { provider } from "./support/simulatedHealthConnect";

@@ -1,8 +1,7 @@
-import { beforeEach, describe, expect, it } from "vitest";
-
-import { canRead } from "@/services/health/HealthSource";
 import { healthConnect } from "@/services/health/healthConnect/healthConnect";
 import { healthKit } from "@/services/health/healthKit/healthKit";
+import { canRead } from "@/services/health/HealthSource";
+import { beforeEach, describe, expect, it } from "vitest";
 
 import { StandInHealth } from "../standIns/StandInHealth";
 import { cleanImport, dailyRuns, Device, idsOf, shortRun } from "./support/library";

@@ -1,8 +1,7 @@
-import { afterEach, expect, it, vi } from "vitest";
-
 import { beats } from "@/__tests__/support/recordings";
 import { skippedWorkouts } from "@/db/skipped";
 import { healthKit } from "@/services/health/healthKit/healthKit";
+import { afterEach, expect, it, vi } from "vitest";
 
 import { dailyRuns, idsOf, launch, shortRun } from "./support/library";
 import { appleHealth, undisposed } from "./support/simulatedHealthKit";

@@ -1,11 +1,10 @@
-import * as fc from "fast-check";
-import { describe, expect, it, vi } from "vitest";
-
 import { anyZones } from "@/__tests__/support/arbitraries";
 import { beats, steady } from "@/__tests__/support/recordings";
 import { countInstead } from "@/db/duplicates";
 import { skippedWorkouts } from "@/db/skipped";
 import { calculatedZones } from "@/lib/zones/zones";
+import * as fc from "fast-check";
+import { describe, expect, it, vi } from "vitest";
 
 import {
   cleanImport,

@@ -1,6 +1,5 @@
-import { expect, it } from "vitest";
-
 import { formatDistance } from "@/lib/numbers/units";
+import { expect, it } from "vitest";
 
 import { sampleHistory } from "../athlete/history";
 import { StandInHealth } from "../standIns/StandInHealth";

@@ -1,11 +1,10 @@
-import * as fc from "fast-check";
-import { describe, expect, it, vi } from "vitest";
-
 import { circling, fix, steady } from "@/__tests__/support/recordings";
 import { searchWorkouts } from "@/db/search";
 import { wrapArea, wrapLongitude } from "@/lib/map/area";
 import { formatDistance } from "@/lib/numbers/units";
 import { boundText, NO_FILTER, reviewFilter } from "@/lib/search/filter";
+import * as fc from "fast-check";
+import { describe, expect, it, vi } from "vitest";
 
 import { Device, shortRun, storeWith } from "./support/library";
 

@@ -1,12 +1,11 @@
-import Sqlite from "better-sqlite3";
-import { getTableConfig } from "drizzle-orm/sqlite-core";
-import { readdirSync, readFileSync } from "node:fs";
-import { describe, expect, it, vi } from "vitest";
-
 import { NewerDatabaseError } from "@/db/migrations";
 import * as schema from "@/db/schema";
 import { openLibrary } from "@/services/library/library";
 import { Preferences } from "@/services/library/preferences";
+import Sqlite from "better-sqlite3";
+import { getTableConfig } from "drizzle-orm/sqlite-core";
+import { readdirSync, readFileSync } from "node:fs";
+import { describe, expect, it, vi } from "vitest";
 
 import { connectionTo, storageIn } from "../node/nodeLibrary";
 import { readBack } from "../node/readBack";

@@ -50,10 +50,14 @@ export class Driver {
     for (const testId of testIds) await this.id(testId).click();
   }
 
-  async onboard(maxHr = 190): Promise<void> {
+  async answerOnboarding(maxHr = 190): Promise<void> {
     await this.tap("button-connect-health");
     await this.id("input-max-hr").fill(String(maxHr));
     await this.tap("button-finish-onboarding");
+  }
+
+  async onboard(maxHr?: number): Promise<void> {
+    await this.answerOnboarding(maxHr);
     await this.settled();
   }
 

@@ -1,12 +1,11 @@
-import { sum } from "es-toolkit/math";
-import { mapValues } from "es-toolkit/object";
-
 import { storedPresets } from "@/db/presets";
 import { latestWorkouts, samplesOf } from "@/db/readWorkouts";
 import { startingPlaces } from "@/db/search";
 import { storedTargets } from "@/db/targets";
 import { storedZones, timesPerBpmAfter } from "@/db/zones";
 import type { Library } from "@/services/library/library";
+import { sum } from "es-toolkit/math";
+import { mapValues } from "es-toolkit/object";
 
 const ALL = 1000;
 

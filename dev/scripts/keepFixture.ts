@@ -1,6 +1,4 @@
 // Stores sample data as this release does, for every later release to prove that it opens.
-import Sqlite from "better-sqlite3";
-import { mkdirSync, writeFileSync } from "node:fs";
 
 import { countInstead } from "@/db/duplicates";
 import { addPreset } from "@/db/presets";
@@ -8,6 +6,8 @@ import { saveTargets } from "@/db/targets";
 import type { Reading } from "@/lib/recording/recording";
 import { STARTING_DESIGN } from "@/lib/share/design";
 import { calculatedZones } from "@/lib/zones/zones";
+import Sqlite from "better-sqlite3";
+import { mkdirSync, writeFileSync } from "node:fs";
 
 import { version } from "../../package.json";
 import { sampleHistory } from "../athlete/history";

@@ -12,7 +12,7 @@ import { Touchable } from "./Touchable";
 
 const SHOWN_MS = 4000;
 /** Clears the tab bar and a screen's footer. */
-const ABOVE_BOTTOM = 80;
+const ABOVE_BOTTOM = 132;
 
 export function ToastHost({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();

@@ -33,7 +33,7 @@ export function RouteDetail({
   const styles = useStyles();
   const format = useFormat();
   const paddingBottom = useSafeAreaInsets().bottom;
-  const [colouring, setColouring] = useState<Colouring>("zone");
+  const [colouring, setColouring] = useState<Colouring>(workout.measuredMs > 0 ? "zone" : "pace");
   const [panelOpen, setPanelOpen] = useState(true);
   const drawing = useRouteDrawing(route, colouring, zones);
   const { trace } = route;

@@ -1,7 +1,7 @@
-import type { PropsWithChildren, ReactElement } from "react";
+/* eslint-disable react-hooks/refs -- a gesture's callbacks run on touches, never while rendering */
+import { useRef, type PropsWithChildren, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { useSharedValue } from "react-native-reanimated";
 
 import { TOUCH_TARGET } from "@/constants/theme";
 import type { Point } from "@/lib/map/projection";
@@ -17,19 +17,19 @@ export function DragHandle({ at, onDrag, testID, children }: DragHandleProps): R
   const left = at.x - TOUCH_TARGET / 2;
   const top = at.y - TOUCH_TARGET / 2;
   // The handle moves under the finger, so the drag is measured from the parent, which does not.
-  const parentOrigin = useSharedValue({ x: 0, y: 0 });
+  const parentOrigin = useRef({ x: 0, y: 0 });
 
   function follow({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }): void {
-    const { x, y } = parentOrigin.get();
+    const { x, y } = parentOrigin.current;
     onDrag({ x: absoluteX - x, y: absoluteY - y });
   }
 
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(1)
-    .onBegin(({ x, y, absoluteX, absoluteY }) =>
-      parentOrigin.set({ x: absoluteX - x - left, y: absoluteY - y - top }),
-    )
+    .onBegin(({ x, y, absoluteX, absoluteY }) => {
+      parentOrigin.current = { x: absoluteX - x - left, y: absoluteY - y - top };
+    })
     .onUpdate(follow);
   const tap = Gesture.Tap()
     .runOnJS(true)

@@ -1,7 +1,7 @@
-import type { ReactElement } from "react";
+/* eslint-disable react-hooks/refs -- a gesture's callbacks run on touches, never while rendering */
+import { useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { useSharedValue } from "react-native-reanimated";
 import Svg, { Rect } from "react-native-svg";
 
 import { DragHandle } from "@/components/map/DragHandle";
@@ -24,13 +24,13 @@ export function DrawingSurface({
   onChange,
   onDone,
 }: RectangleProps & { onDone: () => void }): ReactElement {
-  const origin = useSharedValue<Point>({ x: 0, y: 0 });
+  const origin = useRef<Point>({ x: 0, y: 0 });
   const draw = Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
     .minDistance(6)
-    .onBegin((at) => origin.set(toWorld(at, viewport)))
-    .onUpdate((at) => onChange([origin.get(), toWorld(at, viewport)]))
+    .onBegin((at) => (origin.current = toWorld(at, viewport)))
+    .onUpdate((at) => onChange([origin.current, toWorld(at, viewport)]))
     .onEnd(onDone);
   return (
     <GestureDetector gesture={draw}>

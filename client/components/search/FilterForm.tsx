@@ -2,16 +2,17 @@ import { t } from "i18next";
 import type { ReactElement } from "react";
 
 import { Button, IconButton } from "@/components/basics/Button";
-import { Card, Rule } from "@/components/basics/Card";
+import { Card } from "@/components/basics/Card";
 import { ChooseAny } from "@/components/basics/Chips";
 import { FaultText, Field } from "@/components/basics/Field";
 import { Row } from "@/components/basics/Stack";
 import { TextField } from "@/components/basics/TextField";
 import { useServices } from "@/context/contexts";
 import type { FilterEditor } from "@/hooks/useFilterEditor";
-import { inWords, useFormat, useUnits } from "@/hooks/useFormat";
+import { useUnits } from "@/hooks/useFormat";
 import type { Area } from "@/lib/map/area";
 import { boxOfArea, sidesInMetres } from "@/lib/map/projection";
+import { METRES_PER } from "@/lib/numbers/units";
 import { WORKOUT_TYPES } from "@/lib/recording/recording";
 import { boundText } from "@/lib/search/filter";
 
@@ -24,15 +25,14 @@ export function FilterForm({
   faults,
   change,
   apply,
-  clear,
   onDrawArea,
 }: FilterFormProps): ReactElement {
   const { DateField } = useServices();
-  const format = useFormat();
   const units = useUnits();
   const { area } = draft;
   const sides =
-    area && sidesInMetres(boxOfArea(area)).map((side) => inWords(format.distance(side)));
+    area &&
+    sidesInMetres(boxOfArea(area)).map((side) => Number((side / METRES_PER[units]).toPrecision(2)));
 
   return (
     <Card>
@@ -77,7 +77,9 @@ export function FilterForm({
         <Button
           fill
           icon="crop"
-          label={sides ? t("search.area", { size: sides.join(" × ") }) : t("search.drawArea")}
+          label={
+            sides ? t("search.area", { sides: sides.join(" × "), units }) : t("search.drawArea")
+          }
           onPress={() => onDrawArea(area)}
         />
         {area && (
@@ -87,17 +89,6 @@ export function FilterForm({
             onPress={() => change({ area: null })}
           />
         )}
-      </Row>
-      <Rule />
-      <Row>
-        <Button fill label={t("search.clear")} onPress={clear} />
-        <Button
-          fill
-          kind="main"
-          label={t("search.apply")}
-          onPress={apply}
-          testID="button-apply-search"
-        />
       </Row>
     </Card>
   );

@@ -13,8 +13,7 @@ import type { ShareCardEditor } from "@/hooks/useShareCard";
 import { FORMATS, INKS, LAYOUTS, MAX_OVERLAY_PERCENT } from "@/lib/share/design";
 
 export function CardOptions({
-  card: { design },
-  offered,
+  card: { design, offered },
   change,
   pickPhoto,
 }: ShareCardEditor): ReactElement {

@@ -52,7 +52,7 @@ export function ShareBuilder(opened: OpenedWorkout): ReactElement {
         <Row>
           <Button
             fill
-            icon="download"
+
             label={t("share.saveToPhotos")}
             disabled={disabled}
             onPress={() => send("photos")}
@@ -61,7 +61,7 @@ export function ShareBuilder(opened: OpenedWorkout): ReactElement {
           <Button
             fill
             kind="main"
-            icon="share"
+
             label={t("share.title")}
             disabled={disabled}
             onPress={() => send("shareSheet")}

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 
 import { AppText } from "@/components/basics/AppText";
 import { Card, Heading } from "@/components/basics/Card";
+import { spokenMinutes } from "@/components/zones/zoneWords";
 import { useNow } from "@/context/contexts";
 import type { ZoneTime } from "@/hooks/useZoneTime";
 import { roundParts } from "@/lib/numbers/rounding";
@@ -29,8 +30,7 @@ export function DayChart({
     60_000,
   );
   const spokenDays = days.map(
-    ({ period }, i) =>
-      `${format(period.start, "EEEE")} ${t("common.minutes", { count: minutes[i] })}`,
+    ({ period }, i) => `${format(period.start, "EEEE")} ${spokenMinutes(minutes[i])}`,
   );
 
   return (

@@ -28,7 +28,7 @@ export function TrendChart({ report, zone, onOpen }: TrendChartProps): ReactElem
   const format = useFormat();
   const { trend, totals, average, weeksBack, weeksOfHistory } = report;
   const shown = (times: ZoneTimes): ZoneTimes =>
-    times.map((ms, index) => (zone === null || index === zone ? ms : 0));
+    zone === null ? times : times.map((ms, index) => (index === zone ? ms : 0));
   const openColumn = trend.findIndex(({ period }) => period.start === totals.period.start);
   const minutes = trend.map(({ zoneMs }) => minutesInZones(shown(zoneMs)));
   const title = zone ? t("zoneTime.trendOfZone", { zone }) : t("zoneTime.trend");

@@ -103,6 +103,6 @@ const useStyles = themedStyles((palette) => ({
     borderColor: "transparent",
   },
   chosen: { borderColor: palette.fieldRim, backgroundColor: palette.field },
-  time: { fontSize: 15 },
-  share: { minWidth: 34, textAlign: "right" },
+  time: { flexShrink: 0, fontSize: 15 },
+  share: { flexShrink: 0, minWidth: 34, textAlign: "right" },
 }));

@@ -24,6 +24,15 @@ function renderRow({ item }: { item: Workout }): ReactElement {
   );
 }
 
+const ROOM_FOR_A_ROW = 150;
+
+/** On a small phone a tall header hides the rows, and a change to them would go unseen. */
+export function revealFirstRow(list: FlashListRef<Workout> | null): void {
+  if (!list) return;
+  const offset = list.getFirstItemOffset() + ROOM_FOR_A_ROW - list.getWindowSize().height;
+  if (offset > 0) list.scrollToOffset({ offset, animated: true });
+}
+
 export function WorkoutList(props: WorkoutListProps): ReactElement {
   return (
     <FlashList

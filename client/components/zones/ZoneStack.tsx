@@ -1,5 +1,5 @@
 import { sum } from "es-toolkit/math";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
@@ -17,7 +17,11 @@ interface ZoneStackProps {
 }
 
 /** Z1 to Z5 in order and with dividers, so that it reads without colour. */
-export function ZoneStack({ times, height, upright }: ZoneStackProps): ReactElement {
+export const ZoneStack = memo(function ZoneStack({
+  times,
+  height,
+  upright,
+}: ZoneStackProps): ReactElement {
   const palette = usePalette();
   const percent = (ms: number): string => `${(ms / msInZones(times)) * 100}%`;
   const zones = ZONES.filter((zone) => times[zone] > 0);
@@ -43,6 +47,6 @@ export function ZoneStack({ times, height, upright }: ZoneStackProps): ReactElem
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ clip: { overflow: "hidden" } });

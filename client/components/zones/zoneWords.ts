@@ -1,11 +1,12 @@
+import { memoize } from "es-toolkit/function";
 import { t } from "i18next";
 
 import { ZONES, type Zone } from "@/lib/zones/zones";
 import { zoneMinutes, type ZoneTimes } from "@/lib/zones/zoneTimes";
 
-export function zoneCode(zone: number): string {
-  return t("zones.code", { zone });
-}
+// Remembered, because the Zone time screen needs these two some hundred times for each week.
+export const zoneCode = memoize((zone: number): string => t("zones.code", { zone }));
+export const spokenMinutes = memoize((count: number): string => t("common.minutes", { count }));
 
 export function zoneName(zone: Zone): string {
   return t(`zones.names.${zone}`);
@@ -15,7 +16,7 @@ export function zoneName(zone: Zone): string {
 export function spokenZoneTimes(times: ZoneTimes): string {
   const minutes = zoneMinutes(times);
   const parts = ZONES.filter((zone) => minutes[zone - 1] > 0).map(
-    (zone) => `${zoneCode(zone)} ${t("common.minutes", { count: minutes[zone - 1] })}`,
+    (zone) => `${zoneCode(zone)} ${spokenMinutes(minutes[zone - 1])}`,
   );
   return parts.join(", ") || t("zones.noTime");
 }

@@ -46,7 +46,7 @@ export interface Profile {
 
 type Column = [x: number, mean: number];
 
-const COLUMN_PX = 2;
+const COLUMN_PX = 3;
 const TIME_STEPS = [5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 21_600, 86_400];
 
 function timeTicks([low, high]: Range, most: number): number[] {
@@ -112,7 +112,7 @@ function plotLine({ along, line: series }: ProfileData, { width, height }: Size)
   if (!usual) return null;
 
   const margin = (usual[1] - usual[0]) * 0.15;
-  const domain: Range = [Math.max(0, usual[0] - margin), usual[1] + margin];
+  const domain: Range = [Math.max(usual[0] * 0.9, usual[0] - margin), usual[1] + margin];
   const scale = axis(series, domain, series.lowOnTop ? [0, height] : [height, 0], 3);
   const draw = line<Column>()
     .defined(isDrawn)

@@ -22,7 +22,7 @@ export function paceAndElevation(trace: Trace, units: Units): ProfileData {
       values: pace,
       factor: secondsPerUnit(1, units),
       isTime: true,
-      leastSpan: 60,
+      leastSpan: 100,
       outliers: 0.02,
       lowOnTop: true,
     },

@@ -24,7 +24,7 @@ const GAP = 22;
 const CAPTION_HEIGHT = 24;
 const ZONE_STRIP_HEIGHT = 62;
 const ZONE_CHART_HEIGHT = 260;
-export const LABEL_HEIGHT = 20;
+const LABEL_HEIGHT = 20;
 export const VALUE_LINE_HEIGHT = 1.25;
 
 export interface CardContents {

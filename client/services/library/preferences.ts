@@ -1,4 +1,4 @@
-import { attempt } from "es-toolkit/util";
+import { attemptAsync } from "es-toolkit/util";
 import * as z from "zod/mini";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
@@ -31,8 +31,9 @@ const keyOf = (name: string): string => `beatpath.${name}`;
 
 async function readAll(storage: KeyValueStorage): Promise<PreferenceValues> {
   const entries = NAMES.map(async (name) => {
-    const text = await storage.getItem(keyOf(name));
-    const [, value] = attempt((): unknown => JSON.parse(text ?? "null"));
+    const [, value] = await attemptAsync(async (): Promise<unknown> =>
+      JSON.parse((await storage.getItem(keyOf(name))) ?? "null"),
+    );
     return [name, value];
   });
   return schema.parse(Object.fromEntries(await Promise.all(entries)));

@@ -1,12 +1,12 @@
+import { northwards } from "@/__tests__/support/recordings";
+import { RETRY_MAP_MS } from "@/components/phone/phoneMap";
+import { PhoneEntry } from "@/index";
+import { phonePhotos } from "@/services/photos/phonePhotos";
 import { afterEach, beforeEach, describe, expect, it, jest } from "@jest/globals";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { format } from "date-fns/format";
 import { File } from "expo-file-system";
-import { NativeModules, PixelRatio, Platform, StyleSheet } from "react-native";
-
-import { RETRY_MAP_MS } from "@/components/phone/phoneMap";
-import { PhoneEntry } from "@/index";
-import { phonePhotos } from "@/services/photos/phonePhotos";
+import { Linking, NativeModules, PixelRatio, Platform, StyleSheet } from "react-native";
 
 import { shortRun } from "../support/library";
 import { provider } from "../support/simulatedHealthConnect";
@@ -100,6 +100,16 @@ it("sets and clears a date with the system's picker", async () => {
   expect(await screen.findByText("1 workout")).toBeOnTheScreen();
 });
 
+if (Platform.OS === "android") {
+  it("opens the privacy text from Health Connect's link, even before onboarding", async () => {
+    Linking.getInitialURL.mockResolvedValueOnce("beatpath://privacy");
+    render(<PhoneEntry />);
+    expect(await screen.findByText("What leaves the phone", {}, PATIENTLY)).toBeOnTheScreen();
+    await tap("button-back");
+    expect(await find("button-connect-health")).toBeOnTheScreen();
+  });
+}
+
 describe("with a token", () => {
   async function mountedMapbox() {
     layOut(await find("mapbox"));
@@ -126,6 +136,18 @@ describe("with a token", () => {
       logoEnabled: true,
       attributionEnabled: true,
     });
+  });
+
+  it("asks for a card's map at half size, and goes solid when Mapbox refuses", async () => {
+    const download = jest.spyOn(File, "createDownloadTask").mockReturnValue({
+      downloadAsync: () => Promise.reject(new Error("server returned HTTP 429")),
+    });
+    store.put([shortRun("run", 2, { route: northwards([400, 3]) })]);
+    await openTheRun("pk.test");
+    await tap("button-share");
+    expect(await screen.findByText(/The map couldn’t be loaded/)).toBeOnTheScreen();
+    expect(screen.getByRole("radio", { name: "Solid" })).toBeChecked();
+    expect(download.mock.calls[0][0]).toMatch(/static\/[\d.,]+\/540x960@2x\?.*pk\.test$/);
   });
 
   it("fits the route, and follows taps and the camera without sending the route again", async () => {

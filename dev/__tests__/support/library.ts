@@ -1,7 +1,6 @@
-import Sqlite from "better-sqlite3";
-
 import { beats, circling, recording } from "@/__tests__/support/recordings";
 import { latestWorkouts } from "@/db/readWorkouts";
+import Sqlite from "better-sqlite3";
 
 import { connectionTo, nodeLibrary, storageIn } from "../../node/nodeLibrary";
 import { StandInHealth } from "../../standIns/StandInHealth";

@@ -27,8 +27,8 @@ const WHOLE_STORE_CODES: unknown[] = [
   "SDK_VERSION_ERROR",
   "CLIENT_NOT_INITIALIZED",
 ];
-/** A watch with a wrong clock can save a workout that starts tomorrow. */
-const LOOK_AHEAD_MS = 7 * 24 * 3_600_000;
+/** A range needs an end, and a watch with a wrong clock can save a workout in the future. */
+const FAR_FUTURE = Date.UTC(2100, 0);
 
 async function startProvider(): Promise<"ready" | "missing" | "outdated"> {
   const status = await getSdkStatus();
@@ -97,7 +97,7 @@ const store: NativeStore = {
   },
 
   async sessionsBefore(time, newest) {
-    const period = { start: 0, end: time ?? Date.now() + LOOK_AHEAD_MS };
+    const period = { start: 0, end: time ?? FAR_FUTURE };
     return (await recordsIn("ExerciseSession", period, { newest })).map(asSession);
   },
 
