@@ -59,7 +59,11 @@ export function windingLoop(gate: Spot, radiusM: number, bearing: number, wiggle
   const outline = range(721).map((step): Spot => {
     const angle = (step / 720) * 2 * PI;
     const lobes = 0.2 * sin(2 * angle + 1) + 0.12 * sin(3 * angle) + 0.05 * sin(7 * angle);
-    const radius = radiusM * (1 + lobes + wiggle * (sin(23 * angle) + 0.6 * sin(53 * angle)));
+    const bends =
+      1.6 * sin(11 * angle + 2) +
+      sin(19 * angle) * cos(angle) +
+      sin(61 * angle) * sin(1.5 * angle) ** 4;
+    const radius = radiusM * (1 + lobes + wiggle * bends);
     return [-radius * cos(angle + bearing), -radius * sin(angle + bearing)];
   });
   return loopFrom(gate, outline);

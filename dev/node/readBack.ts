@@ -1,8 +1,9 @@
 import { storedPresets } from "@/db/presets";
 import { latestWorkouts, samplesOf } from "@/db/readWorkouts";
-import { startingPlaces } from "@/db/search";
+import { searchWorkouts, startingPlaces } from "@/db/search";
 import { storedTargets } from "@/db/targets";
 import { storedZones, timesPerBpmAfter } from "@/db/zones";
+import { NO_FILTER } from "@/lib/search/filter";
 import type { Library } from "@/services/library/library";
 import { sum } from "es-toolkit/math";
 import { mapValues } from "es-toolkit/object";
@@ -25,6 +26,7 @@ export function readBack({ db, preferences }: Library): Promise<object> {
       workouts,
       timesPerBpm: await timesPerBpmAfter(sql, undefined, ALL),
       places: await startingPlaces(sql),
+      found: await searchWorkouts(sql, preferences.get("lastSearch") ?? NO_FILTER),
       zones: await storedZones(sql),
       targets: await storedTargets(sql),
       presets: await storedPresets(sql),

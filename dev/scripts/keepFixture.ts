@@ -61,7 +61,7 @@ async function keepFixture(folder: string): Promise<void> {
     fromDate: "2026-12-01",
     toDate: null,
     types: ["run"],
-    area: { minLat: 55, maxLat: 56, minLon: -4, maxLon: -3 },
+    area: { minLat: 55.95, maxLat: 55.952, minLon: -3.194, maxLon: -3.186 },
   });
 
   const stored = { items: Object.fromEntries(items), expected: await readBack(library) };

@@ -32,7 +32,7 @@ export const SummaryFigures = memo(function SummaryFigures({
         {avgHr === null ? t("common.noHeartRate") : t("detail.heartRate", { avgHr, maxHr })}
       </AppText>
       {workout.approximate && <Remark icon="info" text={t("detail.approximate")} />}
-      {workout.duplicateOf !== null && <DuplicateOffer id={workout.id} />}
+      {workout.duplicateOf !== null && <DuplicateOffer {...workout} />}
     </Stack>
   );
 });

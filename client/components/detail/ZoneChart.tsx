@@ -36,7 +36,7 @@ export const ZoneChart = memo(function ZoneChart({
           <Row key={zone}>
             <AppText variant="figureSmall" style={styles.zone}>
               {zoneCode(zone)}
-              <AppText variant="unit" tone="inkSoft">
+              <AppText variant="figureSmall" tone="inkSoft">
                 {` ${zones[index].lowBpm}–${zones[index].highBpm}`}
               </AppText>
             </AppText>
@@ -72,6 +72,6 @@ export const ZoneChart = memo(function ZoneChart({
 });
 
 const styles = StyleSheet.create({
-  zone: { minWidth: 72 },
+  zone: { minWidth: 82 },
   minutes: { minWidth: 52, textAlign: "right" },
 });

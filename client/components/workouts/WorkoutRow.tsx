@@ -70,7 +70,7 @@ export const WorkoutRow = memo(function WorkoutRow({
       </Touchable>
       {workout.duplicateOf !== null && (
         <View style={styles.offer}>
-          <DuplicateOffer id={id} />
+          <DuplicateOffer {...workout} />
         </View>
       )}
     </Card>

@@ -138,7 +138,7 @@ export function profileOf(data: ProfileData, size: Size): Profile {
   const { values } = data.along;
   const span: Range = [values[0], values[values.length - 1]];
   return {
-    along: axis(data.along, span, [0, size.width], Math.floor(size.width / 60)),
+    along: axis(data.along, span, [0, size.width], Math.floor(size.width / 45)),
     line: plotLine(data, size),
     fill: plotFill(data, size),
   };
