@@ -145,6 +145,11 @@ describe("pace", () => {
     );
   });
 
+  it("does not take a treadmill run with GPS left on for a stop", () => {
+    const route = northwards([20, 1], [1480, 0]);
+    expect(workout({ route, distanceM: 5000 }).avgPaceSecPerKm).toBe(300);
+  });
+
   it("reads an even speed at every point, however unevenly it was sampled", () => {
     const gaps = fc.array(fc.integer({ min: 1, max: 60 }), { minLength: 30, maxLength: 60 });
     fc.assert(

@@ -2,21 +2,29 @@ import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { metresPerWorldUnit, sidesInMetres } from "@/lib/map/projection";
+import { shadingOf } from "@/lib/map/shading";
 import { CARD_SIZE, CREDIT_STRIP, layOutCard } from "@/lib/share/cardLayout";
 import { FORMATS, LAYOUTS, reviewPresetName } from "@/lib/share/design";
 import { sharedRoute } from "@/lib/share/sharedRoute";
 
-import { circling, northwards, opened, recording } from "./support/recordings";
+import { circling, fix, northwards, opened, recording } from "./support/recordings";
 
 function share(route, hideEnds = true) {
-  const { shape } = opened(recording({ route }));
-  return sharedRoute(shape, new Uint8Array(route.length), hideEnds);
+  const { shape, trace } = opened(recording({ route }));
+  return sharedRoute(shape, shadingOf(trace, "zone", []).shades, hideEnds);
 }
 
 describe("a shared route", () => {
   it("is framed on what remains", () => {
     expect(sidesInMetres(share(northwards([1000, 1])).box)[1]).toBeCloseTo(597, -1);
     expect(sidesInMetres(share(northwards([1000, 1]), false).box)[1]).toBeCloseTo(1000, 0);
+  });
+
+  it("hides the real ends when the first and last fixes are far off", () => {
+    const route = northwards([1002, 1])
+      .with(0, fix(0, 3000, 0))
+      .with(-1, fix(1002, -900, 0));
+    expect(sidesInMetres(share(route).box)).toEqual([0, expect.closeTo(597, -1)]);
   });
 
   it("is nothing when it never leaves the track", () => {

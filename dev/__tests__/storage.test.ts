@@ -53,7 +53,7 @@ describe("opening", () => {
     const device = new Device(Buffer.alloc(8192, "noise"));
     device.beforeStep = vi.fn();
     await expect(device.launch(storeWith([]))).rejects.toThrow();
-    expect(device.beforeStep.mock.calls).toEqual([["PRAGMA user_version"]]);
+    expect(device.beforeStep.mock.calls).toEqual([["PRAGMA user_version", []]]);
   });
 
   it("forgets the anchor and asks for max HR again when the database is new", async () => {

@@ -66,8 +66,10 @@ export function analyse(recording: Recording): Analysis {
   const durationMs = Math.round((stated(recording.durationSec) ?? activeMs / 1000) * 1000);
   const recordedM = stated(recording.distanceM);
   const distanceM = recordedM ?? steps.routeM;
-  const movingMs = Math.min(durationMs, activeMs - steps.stoppedMs);
-  const movingM = distanceM - steps.stoppedM;
+  // With GPS left on, a treadmill run looks like one long stop. The watch's distance says otherwise.
+  const stops = steps.routeM * 2 >= distanceM ? steps : { stoppedMs: 0, stoppedM: 0 };
+  const movingMs = Math.min(durationMs, activeMs - stops.stoppedMs);
+  const movingM = distanceM - stops.stoppedM;
 
   return {
     summary: {

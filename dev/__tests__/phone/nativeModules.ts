@@ -2,10 +2,14 @@
 import "@rnmapbox/maps/setup-jest";
 import "react-native-gesture-handler/jestSetup";
 
-import { jest } from "@jest/globals";
+import { beforeEach, jest } from "@jest/globals";
+import Sqlite from "better-sqlite3";
 import { NativeModules } from "react-native";
 
 import { nativeHealthConnect } from "../support/simulatedHealthConnect";
+
+export const mockDisk = {};
+beforeEach(() => void (mockDisk.database = new Sqlite()));
 
 NativeModules.HealthConnect = nativeHealthConnect;
 NativeModules.RNMBXModule.EventTypes.CameraChanged = "camerachanged";
@@ -32,10 +36,9 @@ jest.mock("react-native-nitro-modules", () => {
 });
 
 jest.mock("../../../node_modules/expo-sqlite/build/ExpoSQLite", () => {
-  const Sqlite = jest.requireActual("better-sqlite3");
   const ownBytes = (value) => (ArrayBuffer.isView(value) ? new Uint8Array(value) : value);
   class NativeDatabase {
-    sqlite = new Sqlite();
+    sqlite = mockDisk.database;
     initAsync = async () => {};
     closeAsync = async () => {};
     prepareAsync = async (statement, sql) => void (statement.prepared = this.sqlite.prepare(sql));

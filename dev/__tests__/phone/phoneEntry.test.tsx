@@ -8,6 +8,7 @@ import { format } from "date-fns/format";
 import { File } from "expo-file-system";
 import { Linking, NativeModules, PixelRatio, Platform, StyleSheet } from "react-native";
 
+import { mockDisk } from "./nativeModules";
 import { shortRun } from "../support/library";
 import { provider } from "../support/simulatedHealthConnect";
 import { appleHealth } from "../support/simulatedHealthKit";
@@ -98,6 +99,29 @@ it("sets and clears a date with the system's picker", async () => {
   fireEvent.press(screen.getByLabelText("Clear “From”"));
   await tap("button-apply-search");
   expect(await screen.findByText("1 workout")).toBeOnTheScreen();
+});
+
+it("says that a database is from a newer version", async () => {
+  jest.spyOn(console, "error").mockImplementationOnce(() => {});
+  mockDisk.database.pragma("user_version = 99");
+  render(<PhoneEntry />);
+  expect(await screen.findByText("Update Beatpath", {}, PATIENTLY)).toBeOnTheScreen();
+  expect(mockDisk.database.pragma("user_version", { simple: true })).toBe(99);
+});
+
+it("keeps the totals of a workout with a damaged blob, and gets its route back from the store", async () => {
+  await openTheRun("");
+  await tap("button-back");
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  mockDisk.database.exec("UPDATE samples SET packed = zeroblob(64)");
+  store.setAccess(false);
+  await tap("row-workout-run");
+  await screen.findByText("This workout’s detail is damaged");
+  expect(screen.getByTestId("detail-minutes-4")).toHaveTextContent("1 min");
+
+  store.setAccess(true);
+  fireEvent.press(screen.getByText("Retry"));
+  expect(await find("map-route")).toBeOnTheScreen();
 });
 
 if (Platform.OS === "android") {
