@@ -2,8 +2,7 @@ import { sum } from "es-toolkit";
 import * as fc from "fast-check";
 import { describe, expect, it, vi } from "vitest";
 
-import { toDay } from "@/lib/search/filter";
-import { daysOf, shiftWeek, weekOf, weeksBetween } from "@/lib/weeks/calendar";
+import { daysOf, shiftWeek, toDay, weekOf, weeksBetween } from "@/lib/weeks/calendar";
 import { dayLabel, weekLabel } from "@/lib/weeks/dateLabels";
 import { accountFor, minutesAheadOfLastWeek, totalsOf } from "@/lib/weeks/totals";
 import { averageBefore, trendWeeks } from "@/lib/weeks/trend";

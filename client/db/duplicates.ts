@@ -1,41 +1,62 @@
-import { count, eq, isNotNull, or, sql } from "drizzle-orm";
+import { and, count, eq, gte, lte, max, min, sql, type SQL } from "drizzle-orm";
+import { isEqual } from "es-toolkit/predicate";
 
+import { LONGEST_WORKOUT_MS } from "@/lib/recording/recording";
+import type { Period } from "@/lib/weeks/calendar";
 import { findDuplicates } from "@/lib/weeks/duplicates";
 
+import { among } from "./clauses";
 import type { Sql } from "./database";
 import { workouts } from "./schema";
 
-const sharesTimeWithAnother = sql`${workouts.id} IN (
-  WITH pairs AS (
-    SELECT earlier.id AS one, later.id AS other
-    FROM workouts AS earlier JOIN workouts AS later
-      ON later.started_at >= earlier.started_at
-      AND later.started_at < earlier.ended_at
-      AND later.id <> earlier.id
-  )
-  SELECT one FROM pairs UNION SELECT other FROM pairs
-)`;
+const { id, start, end, measuredMs, fixCount, sourceName, choice, duplicateOf } = workouts;
 
-/**
- * Decides anew which copies count. It looks at the whole library, because a workout anywhere can
- * change which source has the most.
- */
-export async function settleDuplicates(db: Sql): Promise<void> {
-  const { id, start, end, measuredMs, fixCount, sourceName, choice, duplicateOf } = workouts;
-  const contenders = await db
-    .select({ id, start, end, measuredMs, fixCount, sourceName, choice, duplicateOf })
-    .from(workouts)
-    .where(or(isNotNull(duplicateOf), sharesTimeWithAnother));
-  if (contenders.length === 0) return;
-
+/** For each source, how many others have fewer workouts. */
+async function sourceRanks(db: Sql): Promise<Map<string, number>> {
   const sources = await db
     .select({ sourceName, total: count() })
     .from(workouts)
     .groupBy(sourceName);
-  const settled = findDuplicates(
-    contenders,
-    new Map(sources.map((source) => [source.sourceName, source.total])),
+  return new Map(
+    sources.map((source) => [
+      source.sourceName,
+      sources.filter(({ total }) => total < source.total).length,
+    ]),
   );
+}
+
+/** The first start and last end of these workouts, or nothing if there are none. */
+async function edgesOf(db: Sql, condition: SQL | undefined): Promise<number[]> {
+  const [{ first, last }] = await db
+    .select({ first: min(start), last: max(end) })
+    .from(workouts)
+    .where(condition);
+  return first === null || last === null ? [] : [first, last];
+}
+
+function touching(edges: number[]): SQL | undefined {
+  const period: Period = { start: Math.min(...edges), end: Math.max(...edges) };
+  // The first bound only lets the index skip the rest of history.
+  return and(
+    gte(start, period.start - LONGEST_WORKOUT_MS),
+    lte(start, period.end),
+    gte(end, period.start),
+  );
+}
+
+/** The workouts that are linked to this time by any chain of overlaps. */
+async function linkedTo(db: Sql, edges: number[]): Promise<SQL | undefined> {
+  const reached = await edgesOf(db, touching(edges));
+  const grew = reached[0] < Math.min(...edges) || reached[1] > Math.max(...edges);
+  return grew ? linkedTo(db, [...edges, ...reached]) : touching(edges);
+}
+
+async function settle(db: Sql, ranks: Map<string, number>, condition?: SQL): Promise<void> {
+  const contenders = await db
+    .select({ id, start, end, measuredMs, fixCount, sourceName, choice, duplicateOf })
+    .from(workouts)
+    .where(condition);
+  const settled = findDuplicates(contenders, ranks);
   const changes = contenders
     .filter((row) => row.duplicateOf !== (settled.get(row.id) ?? null))
     .map((row) => [row.id, settled.get(row.id) ?? null]);
@@ -45,10 +66,28 @@ export async function settleDuplicates(db: Sql): Promise<void> {
     WHERE workouts.id = change.value ->> 0`);
 }
 
-export async function countInstead(db: Sql, id: string): Promise<void> {
-  await db
-    .update(workouts)
-    .set({ choice: sql`(SELECT max(choice) + 1 FROM workouts)` })
-    .where(eq(workouts.id, id));
-  await settleDuplicates(db);
+/** Makes a change to these workouts, and then decides anew which copies around them count. */
+export async function resettling(
+  db: Sql,
+  ids: string[],
+  change: () => Promise<unknown>,
+): Promise<void> {
+  const ranksBefore = await sourceRanks(db);
+  const edgesBefore = await edgesOf(db, among(id, ids));
+  await change();
+  const ranks = await sourceRanks(db);
+  const edges = [...edgesBefore, ...(await edgesOf(db, among(id, ids)))];
+
+  // When one source overtakes another, a decision anywhere in history can change.
+  if (!isEqual(ranks, ranksBefore)) await settle(db, ranks);
+  else if (edges.length > 0) await settle(db, ranks, await linkedTo(db, edges));
+}
+
+export function countInstead(db: Sql, chosenId: string): Promise<void> {
+  return resettling(db, [chosenId], () =>
+    db
+      .update(workouts)
+      .set({ choice: sql`(SELECT max(choice) + 1 FROM workouts)` })
+      .where(eq(id, chosenId)),
+  );
 }

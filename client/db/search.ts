@@ -2,7 +2,8 @@ import { and, count, gte, inArray, isNotNull, lt, lte, sql, type SQL } from "dri
 
 import type { Place } from "@/lib/map/places";
 import { METRES_PER } from "@/lib/numbers/units";
-import { dayEnd, dayStart, type DistanceBound, type SearchFilter } from "@/lib/search/filter";
+import type { DistanceBound, SearchFilter } from "@/lib/search/filter";
+import { dayEnd, dayStart } from "@/lib/weeks/calendar";
 
 import { idsInArea } from "./areaSearch";
 import type { Sql } from "./database";

@@ -138,7 +138,7 @@ it("moves a treadmill run from Z3 to Z2 when max HR rises, without the health st
   expect(await app.workouts()).toMatchObject([{ zoneMs: [0, 0, 600_000, 0, 0, 0] }]);
 });
 
-it("ends the same as a fresh import, in any order and with zones edited afterwards", async () => {
+it("ends the same as a fresh import, in any order, after a deletion and a zone edit", async () => {
   const anyWorkout = fc.tuple(
     fc.nat(200),
     fc.integer({ min: 20, max: 30 }),
@@ -146,7 +146,7 @@ it("ends the same as a fresh import, in any order and with zones edited afterwar
     fc.constantFrom("watch", "phone", "ring"),
   );
   const anyHistory = fc
-    .array(anyWorkout, { maxLength: 12 })
+    .array(anyWorkout, { maxLength: 20, size: "max" })
     .map((rows) =>
       rows.map(([minute, length, bpm, sourceName], i) =>
         steady(`w${i}`, 1.7e12 + minute * 60_000, length, bpm, { sourceName }),
@@ -161,9 +161,11 @@ it("ends the same as a fresh import, in any order and with zones edited afterwar
         health.put([workout]);
         await app.refreshed();
       }
+      health.remove(idsOf(history.slice(0, 1)));
+      await app.refreshed();
       await app.zones.save(zones);
       await app.zones.catchUp();
-      expect(device.contents()).toEqual(await cleanImport(history, zones));
+      expect(device.contents()).toEqual(await cleanImport(history.slice(1), zones));
     }),
     { numRuns: 60 },
   );

@@ -1,5 +1,5 @@
 import type { Recording } from "@/lib/recording/recording";
-import { toDay } from "@/lib/search/filter";
+import { toDay } from "@/lib/weeks/calendar";
 import { randomLcg } from "d3-random";
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";

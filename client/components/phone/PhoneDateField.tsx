@@ -12,7 +12,7 @@ import { useFieldStyles } from "@/components/basics/TextField";
 import { Touchable } from "@/components/basics/Touchable";
 import { SPACE, TOUCH_TARGET } from "@/constants/theme";
 import { usePalette } from "@/context/contexts";
-import { dayStart, toDay } from "@/lib/search/filter";
+import { dayStart, toDay } from "@/lib/weeks/calendar";
 import type { DateFieldProps } from "@/services/Services";
 
 /** The system's date picker has no "no date", so the field around it is the app's own. */

@@ -23,7 +23,7 @@ export interface Recording {
 
 const MAX_SAMPLES = 1_000_000;
 /** Sample times are 32-bit milliseconds from the start, which would wrap after 49 days. */
-const MAX_DAYS = 40;
+export const LONGEST_WORKOUT_MS = 40 * 86_400_000;
 
 export type Refusal = "unreadable" | "tooLarge";
 
@@ -31,6 +31,6 @@ export type Refusal = "unreadable" | "tooLarge";
 export function refusalOf({ start, end, route, heartRate }: Recording): Refusal | null {
   if (!Number.isFinite(end - start) || end < start) return "unreadable";
   const tooLarge =
-    route.length + heartRate.length > MAX_SAMPLES || end - start > MAX_DAYS * 86_400_000;
+    route.length + heartRate.length > MAX_SAMPLES || end - start > LONGEST_WORKOUT_MS;
   return tooLarge ? "tooLarge" : null;
 }

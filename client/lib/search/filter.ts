@@ -1,11 +1,8 @@
-import { format } from "date-fns/format";
-import { parseISO } from "date-fns/parseISO";
 import * as z from "zod/mini";
 
 import { parseOptionalNumber, type NumberFault, type Parsed } from "@/lib/numbers/parseNumber";
 import { hundredths, METRES_PER, UNITS, type Units } from "@/lib/numbers/units";
 import { WORKOUT_TYPES } from "@/lib/recording/recording";
-import { midnightAfter } from "@/lib/weeks/calendar";
 
 const LONGEST_SEARCH = 5000;
 
@@ -35,19 +32,6 @@ export const NO_FILTER: SearchFilter = {
   types: [],
   area: null,
 };
-
-/** A local day as "2027-01-09". */
-export function toDay(time: number): string {
-  return format(time, "yyyy-MM-dd");
-}
-
-export function dayStart(day: string): number {
-  return parseISO(day).getTime();
-}
-
-export function dayEnd(day: string): number {
-  return midnightAfter(dayStart(day), 1);
-}
 
 /** The filter while it is edited. A distance is text from the moment it is typed in. */
 export interface FilterDraft extends Omit<SearchFilter, "minDistance" | "maxDistance"> {

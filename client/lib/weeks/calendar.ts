@@ -1,5 +1,7 @@
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import { startOfDay } from "date-fns/startOfDay";
 import { startOfWeek } from "date-fns/startOfWeek";
 
@@ -18,7 +20,7 @@ export function since(start: number): Period {
 }
 
 /** Where clocks skip midnight, the first moment of that day. */
-export function midnightAfter(time: number, days: number): number {
+function midnightAfter(time: number, days: number): number {
   // Counted from noon, which no clock change moves to another day.
   return startOfDay(addDays(new Date(time).setHours(12), days)).getTime();
 }
@@ -51,4 +53,17 @@ export function contains({ start, end }: Period, time: number): boolean {
 /** The same weekday and time on the clock, a week before. */
 export function aWeekBefore(time: number): number {
   return addDays(time, -7).getTime();
+}
+
+/** A local day as "2027-01-09". */
+export function toDay(time: number): string {
+  return format(time, "yyyy-MM-dd");
+}
+
+export function dayStart(day: string): number {
+  return parseISO(day).getTime();
+}
+
+export function dayEnd(day: string): number {
+  return midnightAfter(dayStart(day), 1);
 }

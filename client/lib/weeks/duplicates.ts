@@ -29,7 +29,7 @@ function clusters(workouts: Contender[]): Contender[][] {
   return found;
 }
 
-function winnerOf(open: Contender[], workoutsBySource: Map<string, number>): Contender {
+function winnerOf(open: Contender[], sourceRanks: Map<string, number>): Contender {
   const [leader] = [...open].sort(
     (a, b) => b.choice - a.choice || b.measuredMs - a.measuredMs || byId(a, b),
   );
@@ -42,19 +42,22 @@ function winnerOf(open: Contender[], workoutsBySource: Map<string, number>): Con
       (isSameEffort(other, leader) && other.measuredMs * 10 >= leader.measuredMs * 9),
   );
   const routed = (workout: Contender): number => Math.sign(workout.fixCount);
-  const regular = (workout: Contender): number => workoutsBySource.get(workout.sourceName) ?? 0;
+  const regular = (workout: Contender): number => sourceRanks.get(workout.sourceName) ?? 0;
   return close.sort((a, b) => routed(b) - routed(a) || regular(b) - regular(a) || byId(a, b))[0];
 }
 
-/** The id of each workout that does not count, with the id of the one that counts in its place. */
+/**
+ * The id of each workout that does not count, with the id of the one that counts in its place.
+ * A source ranks higher the more workouts it has.
+ */
 export function findDuplicates(
   workouts: Contender[],
-  workoutsBySource: Map<string, number>,
+  sourceRanks: Map<string, number>,
 ): Map<string, string> {
   const duplicateOf = new Map<string, string>();
   for (let open of clusters(workouts)) {
     while (open.length > 1) {
-      const winner = winnerOf(open, workoutsBySource);
+      const winner = winnerOf(open, sourceRanks);
       for (const other of open) {
         if (other !== winner && isSameEffort(other, winner)) duplicateOf.set(other.id, winner.id);
       }

@@ -3,7 +3,7 @@ import { isEqual } from "es-toolkit/predicate";
 import { attempt } from "es-toolkit/util";
 
 import type { Database } from "@/db/database";
-import { settleDuplicates } from "@/db/duplicates";
+import { resettling } from "@/db/duplicates";
 import { idsIn, samplesOf, workoutsById } from "@/db/readWorkouts";
 import { markSkipped, skippedWorkouts, unmarkSkipped, type Skipped } from "@/db/skipped";
 import { putWorkouts, removeWorkouts } from "@/db/writeWorkouts";
@@ -84,10 +84,9 @@ export async function storeDelivery(
       });
       continue;
     }
-    const unchanged =
-      isEqual(before, { ...before, ...analysis.summary }) &&
-      !skippedBefore.some((workout) => workout.id === id);
-    if (!(unchanged && writing === "changed")) analyses.push(analysis);
+    const differs = !isEqual(before, { ...before, ...analysis.summary });
+    const wasSkipped = skippedBefore.some((workout) => workout.id === id);
+    if (differs || wasSkipped || writing !== "changed") analyses.push(analysis);
     await breathe();
   }
 
@@ -95,11 +94,12 @@ export async function storeDelivery(
   const goneIds = [...deletedIds, ...vanished];
   if (analyses.length + skipped.length + goneIds.length === 0) return;
 
-  await db.write(async (sql) => {
-    await putWorkouts(sql, analyses);
-    await unmarkSkipped(sql, ids);
-    await markSkipped(sql, skipped);
-    await removeWorkouts(sql, goneIds);
-    await settleDuplicates(sql);
-  });
+  await db.write((sql) =>
+    resettling(sql, [...ids, ...goneIds], async () => {
+      await putWorkouts(sql, analyses);
+      await unmarkSkipped(sql, ids);
+      await markSkipped(sql, skipped);
+      await removeWorkouts(sql, goneIds);
+    }),
+  );
 }
