@@ -1,5 +1,5 @@
 import Feather from "@expo/vector-icons/Feather";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { usePalette } from "@/context/contexts";
 
@@ -13,6 +13,6 @@ interface IconProps {
   tone?: Tone;
 }
 
-export function Icon({ name, size = 20, tone = "ink" }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, tone = "ink" }: IconProps): ReactElement {
   return <Feather name={name} size={size} color={usePalette()[tone]} aria-hidden />;
-}
+});

@@ -1,5 +1,5 @@
 import { t } from "i18next";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { ChooseOne } from "@/components/basics/Chips";
@@ -11,7 +11,7 @@ interface TypeFilterProps {
   onChange: (type: WorkoutType | "all") => void;
 }
 
-export function TypeFilter(props: TypeFilterProps): ReactElement {
+export const TypeFilter = memo(function TypeFilter(props: TypeFilterProps): ReactElement {
   return (
     <ScrollView
       horizontal
@@ -27,7 +27,7 @@ export function TypeFilter(props: TypeFilterProps): ReactElement {
       />
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   toTheEdges: { marginHorizontal: -SPACE.lg, marginVertical: -SPACE.xs },

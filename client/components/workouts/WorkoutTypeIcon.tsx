@@ -1,5 +1,5 @@
 import MaterialIcons from "@expo/vector-icons/MaterialIcons";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { RADIUS } from "@/constants/theme";
@@ -15,13 +15,17 @@ const GLYPHS: Record<WorkoutType, keyof typeof MaterialIcons.glyphMap> = {
   other: "fitness-center",
 };
 
-export function WorkoutTypeIcon({ type }: { type: WorkoutType }): ReactElement {
+export const WorkoutTypeIcon = memo(function WorkoutTypeIcon({
+  type,
+}: {
+  type: WorkoutType;
+}): ReactElement {
   return (
     <View aria-hidden style={useStyles().disc}>
       <MaterialIcons name={GLYPHS[type]} size={22} color={usePalette().ink} />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   disc: { padding: 10, borderRadius: RADIUS.round, backgroundColor: palette.control },

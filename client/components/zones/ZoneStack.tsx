@@ -7,8 +7,6 @@ import { usePalette } from "@/context/contexts";
 import { ZONES } from "@/lib/zones/zones";
 import { msInZones, type ZoneTimes } from "@/lib/zones/zoneTimes";
 
-const DIVIDER = 1.5;
-
 interface ZoneStackProps {
   times: ZoneTimes;
   height: number;
@@ -25,10 +23,21 @@ export const ZoneStack = memo(function ZoneStack({
   const palette = usePalette();
   const percent = (ms: number): string => `${(ms / msInZones(times)) * 100}%`;
   const zones = ZONES.filter((zone) => times[zone] > 0);
-  const edgeOf = (zone: number): string =>
-    percent(sum(upright ? times.slice(zone + 1) : times.slice(1, zone)));
-  const band = (from: string, length: string | number): object =>
-    upright ? { y: from, height: length, width: "100%" } : { x: from, width: length, height };
+  // Each band's outline is the divider, so the band overhangs the two sides that need none.
+  const band = (zone: number): object =>
+    upright
+      ? {
+          y: percent(sum(times.slice(zone + 1))),
+          height: percent(times[zone]),
+          x: "-50%",
+          width: "200%",
+        }
+      : {
+          x: percent(sum(times.slice(1, zone))),
+          width: percent(times[zone]),
+          y: "-50%",
+          height: "200%",
+        };
 
   return (
     <View aria-hidden style={[styles.clip, { borderRadius: upright ? 4 : height / 2 }]}>
@@ -37,12 +46,11 @@ export const ZoneStack = memo(function ZoneStack({
         {zones.map((zone) => (
           <Rect
             key={zone}
-            {...band(edgeOf(zone), percent(times[zone]))}
+            {...band(zone)}
             fill={palette.zones[zone]}
+            stroke={palette.card[1]}
+            strokeWidth={upright ? 1 : 1.5}
           />
-        ))}
-        {(upright ? zones.slice(0, -1) : zones.slice(1)).map((zone) => (
-          <Rect key={zone} {...band(edgeOf(zone), upright ? 1 : DIVIDER)} fill={palette.card[1]} />
         ))}
       </Svg>
     </View>
