@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { fitCamera, isOnScreen, toScreen, toWorld, zoomed } from "@/lib/map/camera";
+import { fitCamera, isInView, toScreen, toWorld, zoomed } from "@/lib/map/camera";
 import { draggedPoint, nearestPoint } from "@/lib/map/nearest";
 import { pinsFor } from "@/lib/map/places";
 import { boxAround, metresPerWorldUnit, worldX, worldY } from "@/lib/map/projection";
@@ -102,9 +102,7 @@ describe("the camera", () => {
           { left: 10, top: 30, right: 300, bottom: 390 },
           size,
         );
-        expect(points.every((point) => isOnScreen(toScreen(point, { camera, size }), size))).toBe(
-          true,
-        );
+        expect(points.every((point) => isInView(point, { camera, size }))).toBe(true);
       }),
     );
   });

@@ -1,6 +1,6 @@
 import { useMemo, useState } from "react";
 
-import { fitCamera, isOnScreen, toScreen, zoomed, type Camera, type Size } from "@/lib/map/camera";
+import { fitCamera, isInView, toScreen, zoomed, type Camera, type Size } from "@/lib/map/camera";
 import type { Box, Point } from "@/lib/map/projection";
 
 /** Keeps what is fitted clear of the map's logo, scale and buttons. */
@@ -13,9 +13,12 @@ export interface CameraControls {
   goHome: () => void;
 }
 
-/** Until the runner moves it, the camera keeps `home` fitted, whatever the size. */
+/**
+ * Until the runner moves it, the camera keeps `home` fitted, whatever the size. A marker that is
+ * moved out of sight, as from the chart, takes the camera along.
+ */
 export function useMapCamera(home: Box, size: Size, marker?: Point): [Camera, CameraControls] {
-  const [moved, setMoved] = useState<Camera | null>(null);
+  const [state, setState] = useState<{ moved?: Camera; marker?: Point }>({});
   const fitted = useMemo(() => {
     const frame = {
       ...MARGIN,
@@ -24,17 +27,26 @@ export function useMapCamera(home: Box, size: Size, marker?: Point): [Camera, Ca
     };
     return fitCamera(home, frame, size);
   }, [home, size]);
+  const camera = state.moved ?? fitted;
 
-  const controls = useMemo((): CameraControls => {
-    const move: CameraControls["move"] = (change) => setMoved((camera) => change(camera ?? fitted));
-    const zoomBy: CameraControls["zoomBy"] = (levels, focus) =>
-      move((camera) => {
-        const viewport = { camera, size };
-        const inView = marker && isOnScreen(toScreen(marker, viewport), size);
-        return zoomed(viewport, levels, focus ?? toScreen(inView ? marker : camera, viewport));
-      });
-    return { move, zoomBy, goHome: () => setMoved(null) };
-  }, [fitted, size, marker]);
+  if (marker !== state.marker) {
+    const lost = marker && !isInView(marker, { camera, size });
+    setState({ marker, moved: lost ? { ...marker, zoom: camera.zoom } : state.moved });
+  }
 
-  return [moved ?? fitted, controls];
+  const controls = useMemo(
+    (): CameraControls => ({
+      move: (change) => setState((now) => ({ ...now, moved: change(now.moved ?? fitted) })),
+      zoomBy: (levels, focus) =>
+        setState((now) => {
+          const viewport = { camera: now.moved ?? fitted, size };
+          const anchor =
+            now.marker && isInView(now.marker, viewport) ? now.marker : viewport.camera;
+          return { ...now, moved: zoomed(viewport, levels, focus ?? toScreen(anchor, viewport)) };
+        }),
+      goHome: () => setState((now) => ({ marker: now.marker })),
+    }),
+    [fitted, size],
+  );
+  return [camera, controls];
 }

@@ -1,5 +1,5 @@
 import { t } from "i18next";
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -24,6 +24,22 @@ import { RouteMap } from "./RouteMap";
 import { SummaryFigures } from "./SummaryFigures";
 import { ZoneChart } from "./ZoneChart";
 
+const ColouringChoice = memo(function ColouringChoice(props: {
+  value: Colouring;
+  onChange: (colouring: Colouring) => void;
+}): ReactElement {
+  return (
+    <Toolbar>
+      <ChooseOne
+        label={t("detail.colourBy")}
+        options={COLOURINGS}
+        labelOf={(option) => t(`detail.colourings.${option}`)}
+        {...props}
+      />
+    </Toolbar>
+  );
+});
+
 /** The map over a panel of figures and charts, which share one cursor. */
 export function RouteDetail({
   workout,
@@ -42,15 +58,7 @@ export function RouteDetail({
 
   return (
     <>
-      <Toolbar>
-        <ChooseOne
-          label={t("detail.colourBy")}
-          options={COLOURINGS}
-          labelOf={(option) => t(`detail.colourings.${option}`)}
-          value={colouring}
-          onChange={setColouring}
-        />
-      </Toolbar>
+      <ColouringChoice value={colouring} onChange={setColouring} />
       <View style={styles.body}>
         <RouteMap drawing={drawing} distanceM={trace.distanceM} {...cursor} />
         <Card style={[styles.panel, panelOpen && styles.open, { paddingBottom }]}>

@@ -1,31 +1,33 @@
-import { useMemo, type ReactElement } from "react";
+import { memo, useMemo, type ReactElement } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Circle, G, Path } from "react-native-svg";
 
 import { usePalette } from "@/context/contexts";
-import { panned, toScreen, toWorld, zoomed, type Viewport } from "@/lib/map/camera";
+import { panned, toScreen, toWorld, zoomed, type Camera, type Viewport } from "@/lib/map/camera";
 import { drawSheet, sheetCameraFor } from "@/lib/map/sheet";
 import type { MapViewProps, RouteDrawing } from "@/services/map/MapView";
 import { ROUTE_LOOK, spotsOn } from "@/services/map/routeLook";
 
-function RouteLines({
+/** `x`, `y` and `zoom` are the sheet's, which changes far less often than the camera. */
+type RouteLinesProps = Camera & Viewport & { route: RouteDrawing };
+
+const RouteLines = memo(function RouteLines({
   route,
-  viewport,
-}: {
-  route: RouteDrawing;
-  viewport: Viewport;
-}): ReactElement {
+  camera,
+  size,
+  x,
+  y,
+  zoom,
+}: RouteLinesProps): ReactElement {
   const palette = usePalette();
   const { shape, shades, colours } = route;
-  const { size } = viewport;
-  const { x, y, zoom } = sheetCameraFor(viewport);
   const sheet = useMemo(
     () => drawSheet(shape, shades, { x, y, zoom }, size),
     [shape, shades, x, y, zoom, size],
   );
-  const middle = toScreen({ x, y }, viewport);
-  const scale = 2 ** (viewport.camera.zoom - zoom);
+  const middle = toScreen({ x, y }, { camera, size });
+  const scale = 2 ** (camera.zoom - zoom);
 
   return (
     <G
@@ -60,7 +62,7 @@ function RouteLines({
       />
     </G>
   );
-}
+});
 
 /** The route on plain grey. It needs no network, and stands in whenever Mapbox cannot draw. */
 export function GreyMap({
@@ -93,7 +95,7 @@ export function GreyMap({
     <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)}>
       <View collapsable={false} style={[size, { backgroundColor: palette.map }]} testID="grey-map">
         <Svg {...size} aria-hidden>
-          {route && <RouteLines route={route} viewport={viewport} />}
+          {route && <RouteLines route={route} {...viewport} {...sheetCameraFor(viewport)} />}
           {spots.map(({ name, at, radius, fill, rim, rimWidth }) => {
             const { x, y } = toScreen(at, viewport);
             return (

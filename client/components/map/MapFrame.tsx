@@ -1,5 +1,5 @@
 import { t } from "i18next";
-import { memo, useState, type ReactElement, type ReactNode, type WheelEvent } from "react";
+import { memo, type ReactElement, type ReactNode, type WheelEvent } from "react";
 import { View } from "react-native";
 
 import { IconButton } from "@/components/basics/Button";
@@ -9,7 +9,7 @@ import { useServices } from "@/context/contexts";
 import { themedStyles } from "@/hooks/themedStyles";
 import { useMapCamera, type CameraControls } from "@/hooks/useMapCamera";
 import { useSize } from "@/hooks/useSize";
-import { isOnScreen, toScreen, type Size, type Viewport } from "@/lib/map/camera";
+import type { Size, Viewport } from "@/lib/map/camera";
 import type { Box } from "@/lib/map/projection";
 import type { MapViewProps } from "@/services/map/MapView";
 
@@ -49,15 +49,6 @@ function SizedMap({
   const styles = useStyles();
   const [camera, controls] = useMapCamera(home, size, marker?.at);
   const viewport = { camera, size };
-
-  // A marker that is moved out of sight, as from the chart, takes the camera along.
-  const [followed, setFollowed] = useState(marker?.at);
-  if (marker?.at !== followed) {
-    setFollowed(marker?.at);
-    if (marker && !isOnScreen(toScreen(marker.at, viewport), size)) {
-      controls.move(({ zoom }) => ({ ...marker.at, zoom }));
-    }
-  }
 
   // Only a browser has a wheel, and React Native's types do not know the prop.
   const wheel = {

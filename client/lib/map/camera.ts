@@ -42,8 +42,9 @@ export function toWorld({ x, y }: Point, { camera, size }: Viewport): Point {
   };
 }
 
-export function isOnScreen({ x, y }: Point, { width, height }: Size): boolean {
-  return x >= 0 && y >= 0 && x <= width && y <= height;
+export function isInView(point: Point, viewport: Viewport): boolean {
+  const { x, y } = toScreen(point, viewport);
+  return x >= 0 && y >= 0 && x <= viewport.size.width && y <= viewport.size.height;
 }
 
 /** The camera that shows `world` as large as fits in `frame`, a part of a view of this size. */

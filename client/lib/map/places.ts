@@ -1,6 +1,6 @@
 import { maxBy } from "es-toolkit/array";
 
-import { isOnScreen, toScreen, type Viewport } from "./camera";
+import { isInView, toScreen, type Viewport } from "./camera";
 import { boxAround, metresPerWorldUnit, worldX, worldY, type Box, type Point } from "./projection";
 
 export interface Place {
@@ -32,8 +32,8 @@ export function pinsFor(places: Place[]): Pin[] {
 export function clusterPins(pins: Pin[], viewport: Viewport, reach: number): Pin[] {
   const clusters: Pin[] = [];
   for (const pin of pins) {
+    if (!isInView(pin, viewport)) continue;
     const at = toScreen(pin, viewport);
-    if (!isOnScreen(at, viewport.size)) continue;
     const near = clusters.find(({ x, y }) => Math.hypot(x - at.x, y - at.y) < reach);
     if (near) near.workouts += pin.workouts;
     else clusters.push({ ...at, workouts: pin.workouts });
