@@ -86,7 +86,7 @@ test.describe("with ten years in the store", () => {
   test("the list fills, scrolls and opens while the import runs", async ({ fresh: app, page }) => {
     await app.answerOnboarding();
     await app.id("card-week").hover();
-    const older = app.rows.filter({ hasText: "Oct 2026" }).first();
+    const older = app.rows.filter({ hasText: /(?<!Nov|Dec) 20\d\d,/ }).first();
     await expect(async () => {
       await page.mouse.wheel(0, 1500);
       await expect(older).toBeVisible({ timeout: 100 });
