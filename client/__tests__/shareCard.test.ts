@@ -2,7 +2,6 @@ import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { metresPerWorldUnit, sidesInMetres } from "@/lib/map/projection";
-import { shadingOf } from "@/lib/map/shading";
 import { CARD_SIZE, CREDIT_STRIP, layOutCard } from "@/lib/share/cardLayout";
 import { FORMATS, LAYOUTS, reviewPresetName } from "@/lib/share/design";
 import { sharedRoute } from "@/lib/share/sharedRoute";
@@ -10,8 +9,7 @@ import { sharedRoute } from "@/lib/share/sharedRoute";
 import { circling, fix, northwards, opened, recording } from "./support/recordings";
 
 function share(route, hideEnds = true) {
-  const { shape, trace } = opened(recording({ route }));
-  return sharedRoute(shape, shadingOf(trace, "zone", []).shades, hideEnds);
+  return sharedRoute(opened(recording({ route })), [], hideEnds);
 }
 
 describe("a shared route", () => {
@@ -24,6 +22,16 @@ describe("a shared route", () => {
     const route = northwards([1002, 1])
       .with(0, fix(0, 3000, 0))
       .with(-1, fix(1002, -900, 0));
+    expect(sidesInMetres(share(route).box)).toEqual([0, expect.closeTo(597, -1)]);
+  });
+
+  it.each([
+    ["two wrong fixes in a row", [3000, -700]],
+    ["a wrong fix less than 200 m away", [-150, -150]],
+  ])("hides the real start after %s", (_, [first, second]) => {
+    const route = northwards([1002, 1])
+      .with(0, fix(0, first, 0))
+      .with(1, fix(1, second, 0));
     expect(sidesInMetres(share(route).box)).toEqual([0, expect.closeTo(597, -1)]);
   });
 

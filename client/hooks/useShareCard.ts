@@ -2,7 +2,6 @@ import { t } from "i18next";
 import { useMemo, useState } from "react";
 
 import { useServices, useToast } from "@/context/contexts";
-import { shadingOf } from "@/lib/map/shading";
 import { compose, type Composition } from "@/lib/share/compose";
 import { STARTING_DESIGN, type CardDesign } from "@/lib/share/design";
 import { sharedRoute } from "@/lib/share/sharedRoute";
@@ -41,7 +40,7 @@ export function useShareCard({ workout, zones, samples }: OpenedWorkout): ShareC
 
   const whole = samples?.route ?? null;
   const route = useMemo(
-    () => whole && sharedRoute(whole.shape, shadingOf(whole.trace, "zone", zones).shades, hideEnds),
+    () => whole && sharedRoute(whole, zones, hideEnds),
     [whole, zones, hideEnds],
   );
   const composition = compose(wanted, {

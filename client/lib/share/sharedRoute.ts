@@ -1,7 +1,10 @@
+import type { OpenedRoute } from "@/lib/analysis/opened";
+import { IN_PAUSE, JUMP } from "@/lib/analysis/steps";
 import { boxAround, metresPerWorldUnit, type Box } from "@/lib/map/projection";
-import { GAP } from "@/lib/map/shading";
+import { GAP, shadingOf } from "@/lib/map/shading";
 import { pointOf, type Shape } from "@/lib/map/shape";
 import { stretchesOf, type Stretch } from "@/lib/map/stretches";
+import type { ZoneTable } from "@/lib/zones/zones";
 
 export const HIDDEN_RADIUS_M = 200;
 /** A card is about a thousand pixels wide, so finer detail than this share of the route is lost. */
@@ -21,26 +24,32 @@ function nearTo({ x, y }: Shape, centre: number): (point: number) => boolean {
 }
 
 /**
- * The first point, going forwards or backwards. If the route leaves it by a jump, that fix was stale
- * and the runner's door is where the jump lands, so that point counts as an end too.
+ * The points that may be the runner's door, going forwards or backwards. A receiver's first fixes can
+ * be stale, so wherever a jump lands counts too, until the route is run out of the hidden circle.
  */
-function endsFrom(shape: Shape, shades: Uint8Array, direction: 1 | -1): number[] {
-  const end = direction === 1 ? 0 : shades.length - 1;
-  const isNear = nearTo(shape, end);
-  let away = end;
-  while (away in shades && isNear(away)) away += direction;
-  const leavingStep = Math.max(away, away - direction);
-  return away in shades && shades[leavingStep] === GAP ? [end, away] : [end];
+function endsFrom({ shape, trace: { step } }: OpenedRoute, direction: 1 | -1): number[] {
+  const ends = [direction === 1 ? 0 : step.length - 1];
+  const stepTo = (i: number): number => step[Math.max(i, i - direction)];
+  let isNear = nearTo(shape, ends[0]);
+  for (let i = ends[0] + direction; i in step; i += direction) {
+    if (stepTo(i) !== JUMP && isNear(i)) continue;
+    if (stepTo(i) < IN_PAUSE) break;
+    isNear = nearTo(shape, i);
+    // Nobody stood at a point between two jumps, and a drive has thousands of them.
+    if (stepTo(i + direction) !== JUMP) ends.push(i);
+  }
+  return ends;
 }
 
 /** The part of a route that goes on a card, or null if hiding its ends leaves nothing. */
 export function sharedRoute(
-  shape: Shape,
-  shades: Uint8Array,
+  whole: OpenedRoute,
+  zones: ZoneTable,
   hideEnds: boolean,
 ): SharedRoute | null {
-  const shown = shades.slice();
-  const ends = hideEnds ? [...endsFrom(shape, shades, 1), ...endsFrom(shape, shades, -1)] : [];
+  const { shape, trace } = whole;
+  const shown = shadingOf(trace, "zone", zones).shades;
+  const ends = hideEnds ? [...endsFrom(whole, 1), ...endsFrom(whole, -1)] : [];
   for (const isNear of ends.map((end) => nearTo(shape, end))) {
     // Both steps that touch a hidden point go.
     for (let i = 0; i < shown.length; i++) if (isNear(i)) shown[i] = shown[i + 1] = GAP;
