@@ -4,7 +4,7 @@ import { useEffect, useRef, type ComponentRef, type ReactElement } from "react";
 import { SPACE } from "@/constants/theme";
 import { wrapLongitude } from "@/lib/map/area";
 import { MAX_ZOOM, pixelsPerWorld, type Camera } from "@/lib/map/camera";
-import { worldX, worldY } from "@/lib/map/projection";
+import { turnsTowards, worldX, worldY } from "@/lib/map/projection";
 import type { MapViewProps } from "@/services/map/MapView";
 import { positionOf } from "@/services/map/routeLayers";
 
@@ -27,7 +27,7 @@ function stopFor(camera: Camera): { centerCoordinate: number[]; zoomLevel: numbe
 /** Mapbox wraps longitudes, so the result is put on the same turn of the globe as `near`. */
 function cameraOf({ properties: { center, zoom } }: MapState, near: Camera): Camera {
   const x = worldX(center[0]);
-  return { x: x + Math.round(near.x - x), y: worldY(center[1]), zoom };
+  return { x: x + turnsTowards(near.x, x), y: worldY(center[1]), zoom };
 }
 
 function looksTheSame(a: Camera, b: Camera): boolean {

@@ -8,7 +8,7 @@ import { Footer, Toolbar } from "@/components/basics/Screen";
 import { MapFrame } from "@/components/map/MapFrame";
 import type { Area } from "@/lib/map/area";
 import { openingBox, type Pin } from "@/lib/map/places";
-import { areaOfBox, boxAround, boxOfArea } from "@/lib/map/projection";
+import { areaOfBox, boxAround, boxOfArea, turnsTowards } from "@/lib/map/projection";
 
 import { AreaRectangle, DrawingSurface, type Corners } from "./AreaRectangle";
 import { WorkoutPins } from "./WorkoutPins";
@@ -25,7 +25,7 @@ const TOOLS = ["draw", "move"] as const;
 function cornersOf(area: Area, pins: Pin[]): Corners {
   const { left, top, right, bottom } = boxOfArea(area);
   const around = boxAround(pins);
-  const turns = Math.round((around.left + around.right - left - right) / 2);
+  const turns = turnsTowards((around.left + around.right) / 2, (left + right) / 2);
   return [
     { x: left + turns, y: top },
     { x: right + turns, y: bottom },

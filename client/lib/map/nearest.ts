@@ -1,11 +1,11 @@
-import { metresPerWorldUnit, type Point } from "./projection";
+import { metresPerWorldUnit, turnsTowards, type Point } from "./projection";
 import type { Shape } from "./shape";
 
 export function nearestPoint({ x, y }: Shape, { x: targetX, y: targetY }: Point): number {
   let nearest = 0;
   let nearestSquared = Infinity;
   // A map may report the same place a turn of the globe away.
-  const localX = targetX + Math.round(x[0] - targetX);
+  const localX = targetX + turnsTowards(x[0], targetX);
   for (let i = 0, size = x.length; i < size; i++) {
     const across = x[i] - localX;
     const down = y[i] - targetY;

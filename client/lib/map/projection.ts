@@ -2,7 +2,7 @@ import { EARTH_RADIUS_M } from "@/lib/analysis/steps";
 
 import { wrapArea, type Area } from "./area";
 
-const { atan, cos, log, sinh, tan, PI } = Math;
+const { atan, cos, log, round, sinh, tan, PI } = Math;
 
 /*
  * Web Mercator, as Mapbox draws it. In world coordinates the globe is a square from 0 to 1, with y
@@ -29,6 +29,11 @@ export function worldX(lon: number): number {
 export function worldY(lat: number): number {
   const mapped = lat > LAST_LATITUDE ? LAST_LATITUDE : lat < -LAST_LATITUDE ? -LAST_LATITUDE : lat;
   return 0.5 - log(tan(PI / 4 + (mapped * PI) / 360)) / (2 * PI);
+}
+
+/** What to add to `x` to put the same place on the turn of the globe where `nearX` is. */
+export function turnsTowards(nearX: number, x: number): number {
+  return round(nearX - x);
 }
 
 export function lonAt(x: number): number {

@@ -1,7 +1,7 @@
 import { UNITS_PER_DEGREE, type Route } from "@/lib/recording/samples";
 
 import { extentOf } from "./area";
-import { boxOfArea, worldX, worldY, type Box, type Point } from "./projection";
+import { boxOfArea, turnsTowards, worldX, worldY, type Box, type Point } from "./projection";
 
 /** A route in world coordinates. */
 export interface Shape {
@@ -24,7 +24,7 @@ export function shapeOf(route: Route): Shape {
   const y = new Float64Array(size);
   for (let i = 0; i < size; i++) {
     const wrapped = worldX(lon[i] / UNITS_PER_DEGREE);
-    x[i] = wrapped + Math.round(middle - wrapped);
+    x[i] = wrapped + turnsTowards(middle, wrapped);
     y[i] = worldY(lat[i] / UNITS_PER_DEGREE);
   }
   return { x, y, prominence: prominenceOf(x, y), box };
