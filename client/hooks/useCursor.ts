@@ -1,4 +1,4 @@
-import { useEffect, useState, type Dispatch, type SetStateAction } from "react";
+import { useEffect, useMemo, useState, type Dispatch, type SetStateAction } from "react";
 
 import { useServices } from "@/context/contexts";
 import { zoneByBpm, type ZoneTable } from "@/lib/zones/zones";
@@ -17,7 +17,7 @@ export function useCursor(bpms: ArrayLike<number>, zones: ZoneTable): [Cursor | 
   const { tick } = useServices();
   const [index, move] = useState<number | null>(null);
   const bpm = index === null ? 0 : bpms[index];
-  const zone = zoneByBpm(zones)[bpm];
+  const zone = useMemo(() => zoneByBpm(zones), [zones])[bpm];
   useEffect(() => {
     if (zone > 0) tick();
   }, [zone, tick]);
