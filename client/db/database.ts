@@ -14,7 +14,7 @@ export interface Connection {
 
 export type Sql = Pick<
   SqliteRemoteDatabase,
-  "select" | "selectDistinct" | "insert" | "update" | "delete" | "run" | "values"
+  "select" | "insert" | "update" | "delete" | "run" | "values"
 >;
 
 /**

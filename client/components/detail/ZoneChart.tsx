@@ -7,7 +7,7 @@ import { Heading } from "@/components/basics/Card";
 import { Figure } from "@/components/basics/Figure";
 import { Meter } from "@/components/basics/Meter";
 import { Row, Stack } from "@/components/basics/Stack";
-import { spokenZoneTimes, zoneCode } from "@/components/zones/zoneWords";
+import { bpmRange, spokenZoneTimes, zoneCode } from "@/components/zones/zoneWords";
 import { usePalette } from "@/context/contexts";
 import { useFormat } from "@/hooks/useFormat";
 import type { OpenedWorkout } from "@/hooks/useOpenedWorkout";
@@ -37,7 +37,7 @@ export const ZoneChart = memo(function ZoneChart({
             <AppText variant="figureSmall" style={styles.zone}>
               {zoneCode(zone)}
               <AppText variant="figureSmall" tone="inkSoft">
-                {` ${zones[index].lowBpm}–${zones[index].highBpm}`}
+                {` ${bpmRange(zones[index])}`}
               </AppText>
             </AppText>
             <Stack fill>

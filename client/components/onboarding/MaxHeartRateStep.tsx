@@ -8,7 +8,7 @@ import { Figure } from "@/components/basics/Figure";
 import { Row } from "@/components/basics/Stack";
 import { TextField } from "@/components/basics/TextField";
 import { ZoneDot } from "@/components/zones/ZoneDot";
-import { zoneCode, zoneName } from "@/components/zones/zoneWords";
+import { bpmRange, zoneCode, zoneName } from "@/components/zones/zoneWords";
 import { useFinishOnboarding } from "@/hooks/useZones";
 import { parseNumber, parseOptionalNumber } from "@/lib/numbers/parseNumber";
 import { AGE_LIMITS, calculatedZones, MAX_HR_LIMITS, maxHrForAge, ZONES } from "@/lib/zones/zones";
@@ -24,11 +24,7 @@ function ZonesPreview({ maxHr }: { maxHr: number }): ReactElement {
         <Row key={zone}>
           <ZoneDot zone={zone} />
           <AppText fill>{`${zoneCode(zone)} ${zoneName(zone)}`}</AppText>
-          <Figure
-            variant="figureSmall"
-            value={`${table[index].lowBpm}–${table[index].highBpm}`}
-            unit={t("common.bpm")}
-          />
+          <Figure variant="figureSmall" value={bpmRange(table[index])} unit={t("common.bpm")} />
         </Row>
       ))}
     </Card>

@@ -1,7 +1,7 @@
 import { memoize } from "es-toolkit/function";
 import { t } from "i18next";
 
-import { ZONES, type Zone } from "@/lib/zones/zones";
+import { ZONES, type Zone, type ZoneRange } from "@/lib/zones/zones";
 import { zoneMinutes, type ZoneTimes } from "@/lib/zones/zoneTimes";
 
 // Remembered, because the Zone time screen needs these two some hundred times for each week.
@@ -10,6 +10,10 @@ export const spokenMinutes = memoize((count: number): string => t("common.minute
 
 export function zoneName(zone: Zone): string {
   return t(`zones.names.${zone}`);
+}
+
+export function bpmRange({ lowBpm, highBpm }: ZoneRange): string {
+  return `${lowBpm}–${highBpm}`;
 }
 
 /** For screen readers: "Z2 30 minutes, Z3 5 minutes". */

@@ -1,4 +1,5 @@
 import { chunk } from "es-toolkit/array";
+import { sum } from "es-toolkit/math";
 
 import type { Size } from "@/lib/map/camera";
 import type { Box } from "@/lib/map/projection";
@@ -60,8 +61,7 @@ function grid(
   if (ems.length === 0) return [];
   const rows = chunk(ems, columns);
   const widest = rows[0].map((_, column) => Math.max(...rows.map((row) => row[column] ?? 0)));
-  const perEm =
-    (room.right - room.left - GAP * (widest.length - 1)) / widest.reduce((a, b) => a + b);
+  const perEm = (room.right - room.left - GAP * (widest.length - 1)) / sum(widest);
   const rowHeight = (room.bottom - room.top + GAP) / rows.length - GAP;
   const fontSize = Math.floor(
     Math.min(largest, perEm, (rowHeight - LABEL_HEIGHT) / VALUE_LINE_HEIGHT),
