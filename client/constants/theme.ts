@@ -21,5 +21,6 @@ export const TYPE = {
   figureLarge: { fontFamily: FONTS.figuresStrong, fontSize: 21, lineHeight: 28 },
   figure: { fontFamily: FONTS.figuresStrong, fontSize: 17, lineHeight: 22 },
   figureSmall: { fontFamily: FONTS.figures, fontSize: 13, lineHeight: 18 },
+  // For text inside text, where Android would give a line height of its own to the whole line.
   unit: { fontFamily: FONTS.text, fontSize: 11 },
 } satisfies Record<string, TextStyle>;

@@ -44,10 +44,10 @@ export function WeekCard({ week }: { week: WeekSoFar }): ReactElement {
           <Icon name="chevron-right" tone="inkSoft" />
         </Row>
         <Row spread wrap align="baseline" style={styles.total}>
-          <AppText variant="hero" testID="week-total">
-            {minutesInZones(totals.zoneMs)}
+          <Row gap="none" align="baseline" testID="week-total">
+            <AppText variant="hero">{minutesInZones(totals.zoneMs)}</AppText>
             <AppText variant="note" tone="inkSoft">{` ${t("week.minInZones")}`}</AppText>
-          </AppText>
+          </Row>
           <AppText variant="note" tone="inkSoft" testID="week-comparison">
             {comparison(week)}
           </AppText>

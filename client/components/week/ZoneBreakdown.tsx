@@ -7,7 +7,7 @@ import { Figure } from "@/components/basics/Figure";
 import { Meter } from "@/components/basics/Meter";
 import { Row, Stack } from "@/components/basics/Stack";
 import { Touchable } from "@/components/basics/Touchable";
-import { zoneCode, zoneName } from "@/components/zones/zoneWords";
+import { bpmRange, zoneCode, zoneName } from "@/components/zones/zoneWords";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/contexts";
 import { themedStyles } from "@/hooks/themedStyles";
@@ -51,8 +51,8 @@ export function ZoneBreakdown({ report, chosen, onChoose }: ZoneBreakdownProps):
             <Row align="baseline">
               <AppText fill>
                 <AppText variant="strong">{zoneCode(zone)}</AppText> {zoneName(zone)}{" "}
-                <AppText variant="note" tone="inkSoft">
-                  {`${zones[index].lowBpm}–${zones[index].highBpm}`}
+                <AppText variant="unit" tone="inkSoft" style={styles.range}>
+                  {bpmRange(zones[index])}
                 </AppText>
               </AppText>
               <Figure
@@ -103,6 +103,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: "transparent",
   },
   chosen: { borderColor: palette.fieldRim, backgroundColor: palette.field },
+  range: { fontSize: 13 },
   time: { flexShrink: 0, fontSize: 15 },
   share: { flexShrink: 0, minWidth: 34, textAlign: "right" },
 }));
